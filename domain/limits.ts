@@ -68,7 +68,7 @@ export const LIMITS = {
   reportReasonMaxLength: 500,
 
   requestMaxBytes: 32 * 1024,
-  requestMaxDepth: 8,
+  crashTextMaxLength: 4000,
   receiptRetentionDays: 90,
   outboxMaxItemCount: 200,
   offlineCacheMaxLength: 1_500_000,

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 /** Control characters other than whitespace, bidirectional overrides and zero-width spaces. */
-// eslint-disable-next-line no-control-regex -- The pattern exists to match control characters.
 const INVISIBLE_CHARACTERS = /[\0-\x08\x0E-\x1F\x7F-\x9F\u200B\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 /** With the `u` flag, a surrogate range matches unpaired surrogates only. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;

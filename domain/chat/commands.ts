@@ -1,0 +1,3 @@
+import type { CommandDefinitions } from "../common/command";
+
+export const chatCommands = {} satisfies CommandDefinitions;

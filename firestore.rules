@@ -1,0 +1,159 @@
+rules_version = '2';
+
+// Clients write only what is theirs alone: preferences, a notice's read mark, their own messages
+// and reports. Everything else goes through the `api` function. Unlisted paths are denied.
+// Sizes repeat domain/limits.ts, and test/rules checks that they agree.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getMember(uid) {
+      return get(/databases/$(database)/documents/users/$(uid)).data;
+    }
+
+    function getAccount(uid) {
+      return get(/databases/$(database)/documents/users/$(uid)/private/account).data;
+    }
+
+    function isCaller(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    // An ID token outlives suspension and deletion, so the member's status decides.
+    function isActiveMember() {
+      return request.auth != null && getMember(request.auth.uid).status == 'active';
+    }
+
+    function isOwner(uid) {
+      return isCaller(uid) && isActiveMember();
+    }
+
+    function isParticipant(conversation) {
+      return isActiveMember() && request.auth.uid in conversation.participantIds;
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+    }
+
+    function hasExactFields(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    match /users/{uid} {
+      allow get: if isCaller(uid) || isActiveMember();
+
+      match /private/account {
+        allow get: if isCaller(uid);
+      }
+
+      match /private/preferences {
+        function isValidPreferences(data) {
+          let categories = ['loans', 'reminders', 'messages', 'sos', 'alerts', 'community'];
+          let mutedCategories = data.get('mutedCategories', []);
+          return data.keys().hasOnly(['radiusKm', 'distanceUnit', 'distanceOrigin', 'mutedCategories'])
+            && data.get('radiusKm', 5) in [1, 2, 5, 10, 25]
+            && data.get('distanceUnit', 'km') in ['km', 'mi']
+            && data.get('distanceOrigin', 'device') in ['device', 'home']
+            && mutedCategories is list
+            && mutedCategories.size() <= categories.size()
+            && mutedCategories.hasOnly(categories);
+        }
+
+        allow get: if isOwner(uid);
+        allow create, update: if isOwner(uid) && isValidPreferences(request.resource.data);
+      }
+
+      match /notices/{noticeId} {
+        allow read: if isOwner(uid);
+        allow update: if isOwner(uid)
+          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['isRead'])
+          && request.resource.data.isRead == true;
+      }
+
+      match /neighbors/{neighborId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /savedTools/{toolId} {
+        allow read, delete: if isOwner(uid);
+      }
+
+      match /savedSearches/{searchId} {
+        allow read, delete: if isOwner(uid);
+      }
+    }
+
+    match /tools/{toolId} {
+      allow get: if isActiveMember() && resource == null;
+      allow read: if isActiveMember()
+        && (resource.data.isListed == true || isCaller(resource.data.ownerId));
+    }
+
+    match /pickupDirections/{toolId} {
+      allow get: if isActiveMember() && (resource == null || isCaller(resource.data.ownerId));
+    }
+
+    match /loans/{loanId} {
+      allow read: if isParticipant(resource.data)
+        || isOwner(resource.data.lenderId)
+        || isOwner(resource.data.borrowerId);
+    }
+
+    match /threads/{threadId} {
+      allow read: if isParticipant(resource.data);
+    }
+
+    match /{collection}/{conversationId}/messages/{messageId} {
+      function getConversation() {
+        return get(/databases/$(database)/documents/$(collection)/$(conversationId)).data;
+      }
+
+      function canReadMessages() {
+        return collection in ['loans', 'threads'] && isParticipant(getConversation());
+      }
+
+      function acceptsMessagesFrom(uid, otherId) {
+        return getMember(uid).status == 'active' && !(otherId in getAccount(uid).blockedIds);
+      }
+
+      function isContactAllowed(participantIds) {
+        return acceptsMessagesFrom(participantIds[0], participantIds[1])
+          && acceptsMessagesFrom(participantIds[1], participantIds[0]);
+      }
+
+      function isValidMessage(data) {
+        return hasExactFields(data, ['senderId', 'text', 'sentAt'])
+          && isCaller(data.senderId)
+          && isText(data.text, 1000)
+          && data.sentAt == request.time;
+      }
+
+      allow read: if canReadMessages();
+      allow create: if canReadMessages()
+        && isValidMessage(request.resource.data)
+        && isContactAllowed(getConversation().participantIds);
+    }
+
+    match /reviews/{reviewId} {
+      allow read: if isActiveMember();
+    }
+
+    match /sosRequests/{sosId} {
+      allow read: if isOwner(resource.data.authorId);
+    }
+
+    match /reports/{reportId} {
+      function isValidReport(data) {
+        let targetCollections = {'user': 'users', 'tool': 'tools', 'review': 'reviews'};
+        return hasExactFields(data, ['reporterId', 'targetType', 'targetId', 'reason', 'createdAt'])
+          // The id allows one report per reporter and target.
+          && reportId == data.reporterId + '_' + data.targetType + '_' + data.targetId
+          && exists(/databases/$(database)/documents/$(targetCollections[data.targetType])/$(data.targetId))
+          && isText(data.reason, 500)
+          && data.createdAt == request.time;
+      }
+
+      allow create: if isOwner(request.resource.data.reporterId)
+        && isValidReport(request.resource.data);
+    }
+  }
+}

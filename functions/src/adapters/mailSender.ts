@@ -1,0 +1,10 @@
+/** A plain-text email. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface MailSender {
+  send(mail: Mail): Promise<void>;
+}

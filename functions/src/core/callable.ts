@@ -1,0 +1,28 @@
+import { HttpsError, onCall, type CallableOptions } from "firebase-functions/https";
+
+import { DomainError } from "@domain/common/errors";
+import { LIMITS } from "@domain/limits";
+
+import { createCaller, type Caller } from "./caller";
+import type { Server } from "./server";
+
+type CallableHandler = (server: Server, caller: Caller | null, data: unknown) => Promise<unknown>;
+
+/** Wraps `handler` as a callable function that reports a `DomainError` as an `HttpsError`. */
+export function createCallable(
+  getServer: () => Server,
+  handler: CallableHandler,
+  options: CallableOptions = {},
+) {
+  return onCall<unknown>(options, async ({ auth, data, rawRequest }) => {
+    if (rawRequest.rawBody.length > LIMITS.requestMaxBytes) {
+      throw new HttpsError("invalid-argument", "That's too much to send at once.");
+    }
+    try {
+      return await handler(getServer(), auth ? createCaller(auth.token) : null, data);
+    } catch (error) {
+      if (!(error instanceof DomainError)) throw error;
+      throw new HttpsError(error.code, error.message, { field: error.field ?? null });
+    }
+  });
+}

@@ -1,0 +1,73 @@
+import type { DocumentData, Firestore, Query, Transaction } from "firebase-admin/firestore";
+import type { z } from "zod";
+
+import { parseDocument } from "./documents";
+import type { Server } from "./server";
+
+const MAX_ATTEMPTS = 10;
+
+/**
+ * A Firestore transaction that defers its writes. Firestore rejects a read after a write, which
+ * would keep functions that do both from being composed. Reads never see the deferred writes.
+ */
+class BufferedTransaction {
+  private readonly writes: (() => void)[] = [];
+
+  constructor(
+    private readonly db: Firestore,
+    private readonly transaction: Transaction,
+  ) {}
+
+  /** Resolves to null when no document exists at `path`. */
+  async get<T>(path: string, schema: z.ZodType<T>): Promise<T | null> {
+    const snapshot = await this.transaction.get(this.db.doc(path));
+    return snapshot.exists ? parseDocument(snapshot, schema) : null;
+  }
+
+  async list<T>(query: Query, schema: z.ZodType<T>, maxCount: number): Promise<T[]> {
+    const snapshot = await this.transaction.get(query.limit(maxCount));
+    return snapshot.docs.map((document) => parseDocument(document, schema));
+  }
+
+  create(path: string, data: DocumentData): void {
+    this.writes.push(() => this.transaction.create(this.db.doc(path), data));
+  }
+
+  set(path: string, data: DocumentData, options: { merge?: boolean } = {}): void {
+    this.writes.push(() => this.transaction.set(this.db.doc(path), data, options));
+  }
+
+  update(path: string, data: DocumentData): void {
+    this.writes.push(() => this.transaction.update(this.db.doc(path), data));
+  }
+
+  delete(path: string): void {
+    this.writes.push(() => this.transaction.delete(this.db.doc(path)));
+  }
+
+  flushWrites(): void {
+    for (const write of this.writes) write();
+  }
+}
+
+export interface TransactionContext extends Server {
+  transaction: BufferedTransaction;
+  /** One instant for the whole transaction. */
+  now: Date;
+}
+
+/** Runs `callback` atomically. It may run more than once, so it must have no other side effect. */
+export function runTransaction<T>(
+  server: Server,
+  callback: (context: TransactionContext) => Promise<T>,
+): Promise<T> {
+  return server.db.runTransaction(
+    async (firestoreTransaction) => {
+      const transaction = new BufferedTransaction(server.db, firestoreTransaction);
+      const result = await callback({ ...server, transaction, now: server.getNow() });
+      transaction.flushWrites();
+      return result;
+    },
+    { maxAttempts: MAX_ATTEMPTS },
+  );
+}

@@ -1,0 +1,32 @@
+import { once } from "es-toolkit";
+import { initializeApp } from "firebase-admin/app";
+import { onDocumentCreated } from "firebase-functions/firestore";
+import { onSchedule } from "firebase-functions/scheduler";
+
+import { createCallable } from "./core/callable";
+import { createServer, type AdapterFactory } from "./core/server";
+import { reportCrash } from "./crashes/reportCrash";
+import { runCommand } from "./dispatch/runCommand";
+import { runJob } from "./dispatch/runJobs";
+import { runScheduledTasks } from "./dispatch/runScheduledTasks";
+
+const BACKGROUND_TIMEOUT_SECONDS = 540;
+
+/** Builds every Cloud Function. Adapters are created on first use, when secrets are readable. */
+export function createFunctions(createAdapters: AdapterFactory) {
+  const app = initializeApp();
+  const getServer = once(() => createServer(app, createAdapters));
+
+  return {
+    api: createCallable(getServer, runCommand, { memory: "512MiB" }),
+    reportCrash: createCallable(getServer, reportCrash),
+    onJobCreated: onDocumentCreated(
+      { document: "jobs/{jobId}", timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
+      (event) => runJob(getServer(), event.params.jobId),
+    ),
+    onScheduleTick: onSchedule(
+      { schedule: "every 15 minutes", timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
+      () => runScheduledTasks(getServer()),
+    ),
+  };
+}
