@@ -1,0 +1,62 @@
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, rename, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+
+interface ModelSource {
+  url: string;
+  sha256: string;
+  cachePath: string;
+}
+
+/** EfficientNet-Lite4 in the ONNX Model Zoo. `sha256` is from the file's Git LFS pointer. */
+const PUBLISHED_MODEL: ModelSource = {
+  url: "https://github.com/onnx/models/raw/main/validated/vision/classification/efficientnet-lite4/model/efficientnet-lite4-11.onnx",
+  sha256: "d111689907c06eea7c82e4833ddef758da6453b9d4cf60b7e99ca05c7cbd9c12",
+  cachePath: ".cache/models/efficientnet-lite4-11.onnx",
+};
+
+async function downloadModel({ url, sha256, cachePath }: ModelSource): Promise<void> {
+  const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+  if (!response.ok) throw new Error(`HTTP status ${response.status}`);
+
+  const content = Buffer.from(await response.arrayBuffer());
+  const actualSha256 = createHash("sha256").update(content).digest("hex");
+  if (actualSha256 !== sha256) throw new Error(`sha256 is ${actualSha256}, expected ${sha256}`);
+
+  // The rename is atomic, so an interrupted write leaves no partial file at `cachePath`.
+  const temporaryPath = `${cachePath}.${process.pid}.tmp`;
+  await mkdir(path.dirname(cachePath), { recursive: true });
+  await writeFile(temporaryPath, content);
+  await rename(temporaryPath, cachePath);
+}
+
+/**
+ * Returns the absolute path of the model file: `PHOTO_MODEL` if set, otherwise a cached download
+ * from `PHOTO_MODEL_URL` or `source.url`. The error's message names the cause and the remedy.
+ */
+export async function resolvePhotoModel(
+  environment: Record<string, string | undefined> = process.env,
+  source: ModelSource = PUBLISHED_MODEL,
+): Promise<string> {
+  if (environment.PHOTO_MODEL) {
+    const modelPath = path.resolve(environment.PHOTO_MODEL);
+    if (!existsSync(modelPath)) throw new Error(`PHOTO_MODEL names a missing file: ${modelPath}`);
+    return modelPath;
+  }
+
+  const cachePath = path.resolve(source.cachePath);
+  if (existsSync(cachePath)) return cachePath;
+
+  const url = environment.PHOTO_MODEL_URL || source.url;
+  await downloadModel({ url, sha256: source.sha256, cachePath }).catch((cause: Error) => {
+    throw new Error(
+      `Downloading the photo model from ${url} failed: ${cause.message}. ` +
+        "Set PHOTO_MODEL to a local copy, or PHOTO_MODEL_URL to a hosted one.",
+      { cause },
+    );
+  });
+  return cachePath;
+}
