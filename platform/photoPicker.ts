@@ -1,0 +1,62 @@
+import * as ImagePicker from "expo-image-picker";
+import { z } from "zod";
+
+import type { PhotoPicker, PhotoPickerResult } from "@/types/adapters";
+import { DomainError } from "@domain/common/errors";
+
+import { compressPhoto } from "./compressPhoto";
+
+/** Android 9 and older ask for storage access as the camera opens, and throw this when denied. */
+const permissionErrorSchema = z.object({ code: z.literal("ERR_USER_REJECTED_PERMISSIONS") });
+
+/** Works sequentially, since one decoded camera photo can take 200 MB. */
+async function compressAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
+  const uris = [];
+  for (const { uri, mimeType, fileName } of assets) {
+    try {
+      uris.push(await compressPhoto(uri, mimeType));
+    } catch {
+      const message = `We couldn't open ${fileName ?? "that photo"}. Try a JPEG or PNG photo.`;
+      throw new DomainError("invalid-argument", message);
+    }
+  }
+  return uris;
+}
+
+async function convertResult(
+  result: ImagePicker.ImagePickerResult,
+  maxCount: number,
+): Promise<PhotoPickerResult> {
+  if (result.canceled) return { status: "cancelled" };
+  // Android's fallback picker, on devices without the system one, ignores `selectionLimit`.
+  return { status: "picked", uris: await compressAssets(result.assets.slice(0, maxCount)) };
+}
+
+export const photoPicker: PhotoPicker = {
+  async takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return { status: "denied" };
+    try {
+      return await convertResult(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }), 1);
+    } catch (error) {
+      if (permissionErrorSchema.safeParse(error).success) return { status: "denied" };
+      throw error;
+    }
+  },
+
+  // The system picker runs in its own process and needs no permission.
+  async pickFromLibrary(maxCount) {
+    const result = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+    });
+    return convertResult(result, maxCount);
+  },
+
+  async getPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && "assets" in result ? compressAssets(result.assets ?? []) : [];
+  },
+};
