@@ -1,0 +1,55 @@
+import { range, uniq } from "es-toolkit";
+
+import { LIMITS } from "../limits";
+import { getTermKeys } from "./keys";
+import { getMatchTokens } from "./tokens";
+import { isNumeric, splitWords } from "./words";
+
+/** Each reading is one disjunction of a Firestore query, which allows 100 clauses in all. */
+const READING_MAX_COUNT = 6;
+const KEY_SET_MAX_COUNT = 6;
+
+/** Drops each term that is a prefix of another, and sorts the rest longest first. */
+function reduceTerms(terms: string[]): string[] {
+  return uniq(terms)
+    .filter((term) => !terms.some((other) => other !== term && other.startsWith(term)))
+    .sort((first, second) => second.length - first.length);
+}
+
+/** The term lists that `text` can mean: its words as typed, or with two adjacent words joined. */
+function getReadings(text: string): string[][] {
+  if (!isSearchable(text)) return [];
+  // Names write "and" as "&" or "+" as often as not.
+  const words = splitWords(text).filter((word, index) => index === 0 || word !== "and");
+  const joinedReadings = range(words.length - 1).flatMap((index) => {
+    const pair = words.slice(index, index + 2);
+    if (pair.some(isNumeric)) return [];
+    return [[...words.slice(0, index), pair.join(""), ...words.slice(index + 2)]];
+  });
+  return [words, ...joinedReadings].slice(0, READING_MAX_COUNT).map(reduceTerms);
+}
+
+/** Whether `text` has enough letters or digits to search for. */
+export function isSearchable(text: string): boolean {
+  return splitWords(text).join("").length >= LIMITS.searchTextMinLength;
+}
+
+/** Whether every word of `text` is a prefix of a token of `toolName`, in any order. */
+export function matchesSearch(text: string, toolName: string): boolean {
+  const tokens = getMatchTokens(toolName);
+  return getReadings(text).some((terms) =>
+    terms.every((term) => tokens.some((token) => token.startsWith(term))),
+  );
+}
+
+/**
+ * Alternative `array-contains-any` filters on `searchKeys`. Each one selects every tool that
+ * matches `text`, and possibly others. One or two words give one set; unsearchable text gives none.
+ */
+export function getSearchKeySets(text: string): string[][] {
+  const keysByReading = getReadings(text).map(getTermKeys);
+  const keySetCount = Math.max(0, ...keysByReading.map((keys) => keys.length));
+  return range(Math.min(keySetCount, KEY_SET_MAX_COUNT)).map((index) =>
+    uniq(keysByReading.flatMap((keys) => keys[index % keys.length] ?? [])),
+  );
+}
