@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { timestampSchema } from "../common/schemas";
 
+export const FORMER_MEMBER_NAME = "Former member";
+
 /** `users/{uid}`: what other members may know. */
 export const memberSchema = z.object({
   id: z.string(),

@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+import { geoPointSchema, getDestinationPoint, getDistanceKm, type GeoPoint } from "../common/geo";
+import { LIMITS } from "../limits";
+
+/** A zip code with its town, two-letter state and center point. */
+export const zipAreaSchema = geoPointSchema.extend({
+  zip: z.string(),
+  city: z.string(),
+  state: z.string(),
+});
+export type ZipArea = z.infer<typeof zipAreaSchema>;
+
+export function formatZipArea({ city, state, zip }: Omit<ZipArea, keyof GeoPoint>): string {
+  return `${city}, ${state} ${zip}`;
+}
+
+/** Returns the user-facing reason why `pin` cannot be a home in `area`, or null if it can. */
+export function getHomePinError(area: ZipArea, pin: GeoPoint): string | null {
+  if (getDistanceKm(area, pin) <= LIMITS.homePinMaxDistanceKm) return null;
+  return `That spot is too far from ${formatZipArea(area)}. Move the pin or check the zip code.`;
+}
+
+/** A random point in the ring around `home`. `getRandom` returns a number in [0, 1). */
+export function generatePublicPoint(home: GeoPoint, getRandom: () => number): GeoPoint {
+  const { publicPointMinDistanceKm: minKm, publicPointMaxDistanceKm: maxKm } = LIMITS;
+  return getDestinationPoint(home, minKm + getRandom() * (maxKm - minKm), getRandom() * 360);
+}
