@@ -1,3 +1,13 @@
-import type { CommandDefinitions } from "../common/command";
+import { z } from "zod";
 
-export const chatCommands = {} satisfies CommandDefinitions;
+import { emptyResultSchema, type CommandDefinitions } from "../common/command";
+import { idSchema } from "../common/schemas";
+import { conversationRefSchema } from "./conversation";
+
+export const chatCommands = {
+  openDirectThread: {
+    input: z.object({ memberId: idSchema }),
+    result: z.object({ threadId: z.string() }),
+  },
+  markConversationRead: { input: conversationRefSchema, result: emptyResultSchema },
+} satisfies CommandDefinitions;

@@ -1,6 +1,14 @@
 import { z } from "zod";
 
-import { timestampSchema } from "../common/schemas";
+import { createLink } from "../common/links";
+import { idSchema, timestampSchema } from "../common/schemas";
+
+/** Identifies a conversation. */
+export const conversationRefSchema = z.object({
+  collection: z.enum(["loans", "threads"], "That link or id isn't valid."),
+  conversationId: idSchema,
+});
+export type ConversationRef = z.infer<typeof conversationRefSchema>;
 
 /** The chat fields of a document that has a `messages` subcollection: a loan or a thread. */
 export const conversationSchema = z.object({
@@ -21,4 +29,37 @@ export function createConversation(participantIds: [string, string]): Conversati
     unreadBy: [],
     lastMessage: null,
   };
+}
+
+export function getConversationPath({ collection, conversationId }: ConversationRef): string {
+  return `${collection}/${conversationId}`;
+}
+
+export function getMessagesPath(ref: ConversationRef): string {
+  return `${getConversationPath(ref)}/messages`;
+}
+
+export function createChatLink({ collection, conversationId }: ConversationRef): string {
+  return createLink("chat", collection, conversationId);
+}
+
+export function getOtherParticipantId({ participantIds }: Conversation, uid: string): string {
+  return participantIds[0] === uid ? participantIds[1] : participantIds[0];
+}
+
+export function getUnreadCount({ unreadCounts }: Conversation, uid: string): number {
+  return unreadCounts[uid] ?? 0;
+}
+
+/** Returns the unread fields of `conversation` after adding `delta` to the count of `uid`. */
+export function adjustUnreadCount(
+  conversation: Conversation,
+  uid: string,
+  delta: number,
+): Pick<Conversation, "unreadCounts" | "unreadBy"> {
+  const unreadCounts = {
+    ...conversation.unreadCounts,
+    [uid]: getUnreadCount(conversation, uid) + delta,
+  };
+  return { unreadCounts, unreadBy: conversation.participantIds.filter((id) => unreadCounts[id]) };
 }

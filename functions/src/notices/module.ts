@@ -1,3 +1,6 @@
 import type { ServerModule } from "../core/serverModule";
+import { registerPushToken, unregisterPushToken } from "./pushTokens";
 
-export const noticeModule = { commands: {} } satisfies ServerModule;
+export const noticeModule = {
+  commands: { registerPushToken, unregisterPushToken },
+} satisfies ServerModule;
