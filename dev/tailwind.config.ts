@@ -1,0 +1,6 @@
+import type { Config } from "tailwindcss";
+
+import rootConfig from "../tailwind.config";
+
+// NativeWind's Tailwind process reads the config in its working directory, which is dev/.
+export default { ...rootConfig, content: ["../src/**/*.{ts,tsx}", "./*.tsx"] } satisfies Config;
