@@ -1,6 +1,7 @@
 import type { Firestore } from "firebase-admin/firestore";
 
 import type { ServerAdapters } from "@functions/adapters";
+import { createFirestoreFileStore } from "@functions/media/fileStore";
 
 /** `npm run dev` prints new documents of this collection, and tests read them. */
 export const MAILBOX_COLLECTION = "devMailbox";
@@ -8,6 +9,9 @@ export const PUSH_OUTBOX_COLLECTION = "devPushOutbox";
 
 export function createDevServerAdapters(db: Firestore): ServerAdapters {
   return {
+    fileStore: createFirestoreFileStore(db),
+    mediaUrl: `${process.env.FUNCTIONS_URL}/media`,
+    isExternalPhotoAllowed: (url) => process.env.MEDIA_STORE === "local" && !url.startsWith("http"),
     mailSender: {
       async send(mail) {
         await db.collection(MAILBOX_COLLECTION).add({ ...mail, sentAt: new Date() });

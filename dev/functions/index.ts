@@ -2,5 +2,5 @@ import { createFunctions } from "@functions/createFunctions";
 
 import { createDevServerAdapters } from "./adapters";
 
-export const { api, reportCrash, onJobCreated, onScheduleTick } =
+export const { api, media, reportCrash, onJobCreated, onScheduleTick } =
   createFunctions(createDevServerAdapters);

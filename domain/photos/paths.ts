@@ -9,7 +9,7 @@ const pathSegmentsSchema = z.tuple([
   z.string().regex(/^\w[\w.-]{0,127}$/),
 ]);
 
-type UploadTarget = { type: "tool"; ownerId: string } | { type: "loan"; loanId: string };
+export type UploadTarget = { type: "tool"; ownerId: string } | { type: "loan"; loanId: string };
 
 export function createToolPhotoPath(ownerId: string, fileName: string): string {
   return `tools/${ownerId}/${fileName}`;

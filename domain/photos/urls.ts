@@ -1,7 +1,8 @@
 /** Matches a URL that the `media` function issued, and captures its photo id. */
 const MEDIA_URL_PATTERN = /^https?:\/\/[^?#]+\?id=([0-9a-f]{64})$/;
 
-export type PhotoSize = "full" | "thumbnail";
+export const PHOTO_SIZES = ["full", "thumbnail"] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 /** `mediaUrl` is the public address of the `media` function. */
 export function createPhotoUrl(mediaUrl: string, photoId: string): string {

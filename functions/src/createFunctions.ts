@@ -9,6 +9,7 @@ import { reportCrash } from "./crashes/reportCrash";
 import { runCommand } from "./dispatch/runCommand";
 import { runJob } from "./dispatch/runJobs";
 import { runScheduledTasks } from "./dispatch/runScheduledTasks";
+import { createMediaFunction } from "./media/createMediaFunction";
 
 const BACKGROUND_TIMEOUT_SECONDS = 540;
 
@@ -19,6 +20,7 @@ export function createFunctions(createAdapters: AdapterFactory) {
 
   return {
     api: createCallable(getServer, runCommand, { memory: "512MiB" }),
+    media: createMediaFunction(getServer),
     reportCrash: createCallable(getServer, reportCrash),
     onJobCreated: onDocumentCreated(
       { document: "jobs/{jobId}", timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },

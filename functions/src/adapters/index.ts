@@ -1,8 +1,9 @@
+import type { MediaAdapters } from "../media/mediaAdapters";
 import type { MailSender } from "./mailSender";
 import type { PushSender } from "./pushSender";
 
 /** The external dependencies that an entry point passes to `createFunctions`. */
-export interface ServerAdapters {
+export interface ServerAdapters extends MediaAdapters {
   mailSender: MailSender;
   pushSender: PushSender;
 }

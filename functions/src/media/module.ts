@@ -1,3 +1,4 @@
 import type { ServerModule } from "../core/serverModule";
+import { sweepUnusedPhotos } from "./deletePhotos";
 
-export const mediaModule = { commands: {} } satisfies ServerModule;
+export const mediaModule = { scheduledTasks: [sweepUnusedPhotos] } satisfies ServerModule;

@@ -6,7 +6,8 @@ import sharp from "sharp";
 import { LIMITS } from "@domain/limits";
 import { processPhoto } from "@functions/media/processPhoto";
 
-import { createImage, describeWithEnvironment, readExternalPhoto } from "./photoFixtures";
+import { describeWithEnvironment, readExternalPhoto } from "../../support/externalFiles";
+import { createImage } from "../../support/photos";
 
 const WHITE = [255, 255, 255];
 

@@ -1,8 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import sharp from "sharp";
-
 /** `describe` for tests that need external files. Skips, and says so, when a variable is unset. */
 export function describeWithEnvironment(variableNames, title, defineTests) {
   const missingNames = variableNames.filter((name) => !process.env[name]);
@@ -13,8 +11,4 @@ export function describeWithEnvironment(variableNames, title, defineTests) {
 
 export function readExternalPhoto(relativePath) {
   return readFileSync(path.join(process.env.PHOTO_DATA_DIRECTORY, relativePath));
-}
-
-export function createImage({ width = 64, height = 48, background = "orange" } = {}) {
-  return sharp({ create: { width, height, channels: 4, background } });
 }
