@@ -1,7 +1,8 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { alertCommands } from "./alerts/commands";
 import { chatCommands } from "./chat/commands";
+import { emptyResultSchema } from "./common/command";
 import { loanCommands } from "./loans/commands";
 import { memberCommands } from "./members/commands";
 import { noticeCommands } from "./notices/commands";
@@ -11,6 +12,8 @@ import { toolCommands } from "./tools/commands";
 
 /** Every command of the `api` function, declared once for the app and the server. */
 export const COMMANDS = {
+  /** Tells the app that the server is reachable. */
+  ping: { input: z.object({}), result: emptyResultSchema, access: "public" as const },
   ...memberCommands,
   ...toolCommands,
   ...loanCommands,

@@ -15,14 +15,15 @@ export function createCallable(
   options: CallableOptions = {},
 ) {
   return onCall<unknown>(options, async ({ auth, data, rawRequest }) => {
-    if (rawRequest.rawBody.length > LIMITS.requestMaxBytes) {
-      throw new HttpsError("invalid-argument", "That's too much to send at once.");
-    }
     try {
+      if (rawRequest.rawBody.length > LIMITS.requestMaxBytes) {
+        throw new DomainError("invalid-argument", "That's too much to send at once.");
+      }
       return await handler(getServer(), auth ? createCaller(auth.token) : null, data);
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
-      throw new HttpsError(error.code, error.message, { field: error.field ?? null });
+      const { code, message, field = null } = error;
+      throw new HttpsError(code, message, { message, field });
     }
   });
 }

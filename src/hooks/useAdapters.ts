@@ -1,0 +1,6 @@
+import { useServices } from "@/context/ServicesContext";
+import type { Adapters } from "@/types/adapters";
+
+export function useAdapters(): Adapters {
+  return useServices().adapters;
+}

@@ -1,0 +1,76 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { onAuthStateChanged, signOut } from "firebase/auth";
+
+import type { Unsubscribe } from "@/types/adapters";
+
+import { Outbox } from "../outbox/outbox";
+import { LiveQueries } from "./liveQueries";
+import { MemberStorage, STORAGE_PREFIX } from "./memberStorage";
+import { OfflineCache } from "./offlineCache";
+import type { Services } from "./services";
+
+const LAST_UID_KEY = `${STORAGE_PREFIX}lastUid`;
+
+/** Everything on this phone that belongs to one signed-in user. Their files live under `uid`. */
+export interface Session {
+  uid: string;
+  storage: MemberStorage;
+  offlineCache: OfflineCache;
+  liveQueries: LiveQueries;
+  outbox: Outbox;
+  close: () => void;
+}
+
+export async function openSession(
+  services: Services,
+  queryClient: QueryClient,
+  uid: string,
+): Promise<Session> {
+  const storage = new MemberStorage(services.keyValueStore, uid);
+  await storage.load().catch(services.reportError);
+  const offlineCache = new OfflineCache(storage);
+  const liveQueries = new LiveQueries(services, queryClient, offlineCache, uid);
+  const outbox = new Outbox(services, storage, uid);
+
+  const unsubscribe = services.connectivity.store.subscribe(({ isOnline }) => {
+    if (!isOnline) return;
+    liveQueries.restartFailed();
+    outbox.flush();
+  });
+  outbox.flush();
+
+  function close() {
+    unsubscribe();
+    outbox.close();
+    liveQueries.close();
+  }
+  return { uid, storage, offlineCache, liveQueries, outbox, close };
+}
+
+/**
+ * Reports the signed-in uid. Firebase Auth reloads the user over the network before it answers,
+ * which takes a minute on a stalled connection, so the last known uid is reported first.
+ */
+export function subscribeToUid(
+  { firebase, keyValueStore, reportError }: Services,
+  listener: (uid: string | null) => void,
+): Unsubscribe {
+  let hasAuthAnswered = false;
+  keyValueStore.getItem(LAST_UID_KEY).then((lastUid) => {
+    if (lastUid && !hasAuthAnswered) listener(lastUid);
+  }, reportError);
+
+  return onAuthStateChanged(firebase.auth, (user) => {
+    hasAuthAnswered = true;
+    keyValueStore.setItem(LAST_UID_KEY, user?.uid ?? "").catch(reportError);
+    listener(user?.uid ?? null);
+  });
+}
+
+/** Signs out, and deletes the member's cache, drafts, unsent items and files from this phone. */
+export async function endSession({ adapters, firebase }: Services, session: Session) {
+  session.outbox.close();
+  await session.storage.clear();
+  await signOut(firebase.auth);
+  await adapters.fileStorage.deleteDirectory(session.uid);
+}

@@ -1,0 +1,12 @@
+import { DomainError } from "@domain/common/errors";
+
+import { NetworkError } from "./networkError";
+
+/** Whether `error` is part of normal operation and carries a user-facing message. */
+export function isExpectedError(error: unknown): error is DomainError | NetworkError {
+  return error instanceof DomainError || error instanceof NetworkError;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return isExpectedError(error) ? error.message : "Something went wrong. Please try again.";
+}
