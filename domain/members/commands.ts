@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { CommandDefinitions } from "../common/command";
+import { emptyResultSchema, type CommandDefinitions } from "../common/command";
 import { geoPointSchema } from "../common/geo";
 import { createTextSchema } from "../common/text";
 import { LIMITS } from "../limits";
@@ -42,4 +42,9 @@ export const memberCommands = {
     }),
     result: z.object({ zip: z.string(), inviterName: z.string().nullish() }),
   },
+  updateDisplayName: {
+    input: z.object({ displayName: displayNameSchema }),
+    result: emptyResultSchema,
+  },
+  updateHome: { input: homeInputSchema, result: z.object({ zip: z.string() }) },
 } satisfies CommandDefinitions;
