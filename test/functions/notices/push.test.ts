@@ -1,0 +1,168 @@
+import { range } from "es-toolkit";
+import * as logger from "firebase-functions/logger";
+
+import { LIMITS } from "@domain/limits";
+import { buildNoticeDocument } from "@functions/notices/createNotice";
+import { removeNoticeMemberData } from "@functions/notices/memberLifecycle";
+import { pushNotice } from "@functions/notices/pushNotice";
+import { queryPushTokens } from "@functions/notices/pushTokens";
+
+import { createMember } from "../../support/members";
+import { createTestServer } from "../../support/server";
+
+jest.mock("firebase-functions/logger");
+
+const CONTENT = { category: "loans", title: "Approved", body: "Ben said yes.", link: "/loans/1" };
+
+const pushSender = { send: jest.fn() };
+const server = createTestServer({ adapters: { pushSender } });
+let ana;
+
+beforeEach(async () => {
+  jest.resetAllMocks();
+  pushSender.send.mockResolvedValue("sent");
+  ana = await createMember(server);
+  await registerToken(ana, "phone");
+});
+afterAll(() => server.close());
+
+function registerToken(member, token) {
+  return server.runCommand(member, "registerPushToken", { platform: "android", token });
+}
+
+async function readTokens(member) {
+  const { docs } = await queryPushTokens(server.db, member.uid).get();
+  return docs.map((snapshot) => snapshot.get("token")).sort();
+}
+
+/** Resolves to the parameters of the notice's trigger. */
+async function writeNotice({ uid }, overrides = {}) {
+  const notice = buildNoticeDocument({ ...CONTENT, ...overrides }, server.getNow());
+  const { id } = await server.db.collection(`users/${uid}/notices`).add(notice);
+  return { uid, noticeId: id };
+}
+
+describe("push tokens", () => {
+  it("moves a shared phone's token to the member who signed in last", async () => {
+    const ben = await createMember(server);
+
+    await registerToken(ben, "phone");
+    await pushNotice(server, await writeNotice(ana));
+
+    expect(pushSender.send).not.toHaveBeenCalled();
+    expect(await readTokens(ben)).toEqual(["phone"]);
+  });
+
+  it("unregisters only the given token", async () => {
+    await registerToken(ana, "tablet");
+
+    await server.runCommand(ana, "unregisterPushToken", { token: "phone" });
+
+    expect(await readTokens(ana)).toEqual(["tablet"]);
+  });
+
+  it("does not unregister another member's token", async () => {
+    await server.runCommand(await createMember(server), "unregisterPushToken", { token: "phone" });
+
+    expect(await readTokens(ana)).toEqual(["phone"]);
+  });
+
+  it("evicts the oldest token at the limit", async () => {
+    const newerTokens = range(LIMITS.pushTokenMaxCount).map((index) => `device-${index}`);
+
+    for (const token of [...newerTokens, "device-3"]) {
+      server.advanceTime({ minutes: 1 });
+      await registerToken(ana, token);
+    }
+
+    expect(await readTokens(ana)).toEqual(newerTokens);
+  });
+
+  it("removes tokens and notices with the member's data", async () => {
+    await writeNotice(ana);
+
+    await removeNoticeMemberData(server, ana.uid);
+
+    expect(await readTokens(ana)).toEqual([]);
+    expect(await server.readCollection(`users/${ana.uid}/notices`)).toEqual([]);
+  });
+});
+
+describe("pushNotice", () => {
+  it("sends the notice's text, link and recipient", async () => {
+    const params = await writeNotice(ana);
+
+    await pushNotice(server, params);
+
+    expect(pushSender.send).toHaveBeenCalledWith({
+      platform: "android",
+      token: "phone",
+      title: "Approved",
+      body: "Ben said yes.",
+      data: { link: "/loans/1", noticeId: params.noticeId, recipientId: ana.uid },
+    });
+  });
+
+  it("pushes once per device when the trigger repeats", async () => {
+    await registerToken(ana, "tablet");
+    const params = await writeNotice(ana);
+
+    await pushNotice(server, params);
+    await pushNotice(server, params);
+
+    expect(pushSender.send.mock.calls.map(([push]) => push.token).sort()).toEqual([
+      "phone",
+      "tablet",
+    ]);
+  });
+
+  it("skips muted categories only", async () => {
+    await server.db.doc(`users/${ana.uid}/private/preferences`).set({ mutedCategories: ["sos"] });
+
+    await pushNotice(server, await writeNotice(ana, { category: "sos", title: "Muted" }));
+    await pushNotice(server, await writeNotice(ana));
+
+    expect(pushSender.send.mock.calls).toMatchObject([[{ title: "Approved" }]]);
+  });
+
+  it("truncates text to fit the services' payload limit", async () => {
+    await pushNotice(
+      server,
+      await writeNotice(ana, { title: "🔨".repeat(500), body: "🔨".repeat(2000) }),
+    );
+
+    expect(Buffer.byteLength(JSON.stringify(pushSender.send.mock.calls[0][0]))).toBeLessThan(3000);
+  });
+
+  it("prunes a token that the service reports as invalid", async () => {
+    await registerToken(ana, "tablet");
+    pushSender.send.mockImplementation(async ({ token }) =>
+      token === "phone" ? "invalidToken" : "sent",
+    );
+
+    await pushNotice(server, await writeNotice(ana));
+
+    expect(await readTokens(ana)).toEqual(["tablet"]);
+  });
+
+  it("keeps a token that was registered again during the send", async () => {
+    pushSender.send.mockImplementation(async () => {
+      server.advanceTime({ seconds: 1 });
+      await registerToken(ana, "phone");
+      return "invalidToken";
+    });
+
+    await pushNotice(server, await writeNotice(ana));
+
+    expect(await readTokens(ana)).toEqual(["phone"]);
+  });
+
+  it("logs a failed send and keeps the token", async () => {
+    pushSender.send.mockRejectedValue(new Error("Service unavailable"));
+
+    await pushNotice(server, await writeNotice(ana));
+
+    expect(logger.error).toHaveBeenCalledTimes(1);
+    expect(await readTokens(ana)).toEqual(["phone"]);
+  });
+});
