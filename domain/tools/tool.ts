@@ -37,6 +37,8 @@ export const toolSchema = z.object({
   parts: z.array(z.string()),
   pickupLat: z.number(),
   pickupLng: z.number(),
+  /** The pickup point is the owner's public point, and follows it when the owner moves. */
+  usesPublicPoint: z.boolean().default(false),
   zip: z.string(),
   timeZone: z.string(),
   geohash: z.string(),

@@ -1,0 +1,80 @@
+import { isEqual } from "es-toolkit";
+
+import { DomainError } from "@domain/common/errors";
+import { getDistanceKm, type GeoPoint } from "@domain/common/geo";
+import { getMemberPath, getPickupDirectionsPath, getToolPath } from "@domain/common/paths";
+import { LIMITS } from "@domain/limits";
+import { getHomePoint, type Account } from "@domain/members/account";
+import { getPickupPoint, getStatusFields, type Tool } from "@domain/tools/tool";
+
+import { consumeRateLimit } from "../core/rateLimit";
+import type { CommandHandler, MemberContext } from "../core/serverModule";
+import { readAccount } from "../members/readAccount";
+import { getLocationFields, getOwnerFields } from "./derivedFields";
+import { readOwnTool } from "./readOwnTool";
+
+export const saveTool: CommandHandler<"saveTool"> = async (context, input) => {
+  const { db, transaction, member, now } = context;
+  const { toolId: storedToolId, pickup, parts, pickupDirections, ...details } = input;
+  const [storedTool, account] = await Promise.all([
+    storedToolId ? readOwnTool(context, storedToolId) : null,
+    readAccount(context, member.id),
+    consumeRateLimit(context, "toolSave", member.id),
+  ]);
+
+  const toolId = storedToolId ?? db.collection("tools").doc().id;
+  const fields = {
+    ...details,
+    nameTokens: [],
+    ...(await getChangedLocationFields(context, account, storedTool, pickup)),
+    parts: parts ?? storedTool?.parts ?? [],
+    updatedAt: now,
+  };
+
+  if (storedTool) {
+    transaction.update(getToolPath(toolId), fields);
+  } else {
+    incrementToolCount(context);
+    transaction.create(getToolPath(toolId), {
+      ...fields,
+      ...getOwnerFields(member),
+      ...getStatusFields("available"),
+      bookings: [],
+      blockedRanges: [],
+      createdAt: now,
+    });
+  }
+  if (pickupDirections !== undefined) savePickupDirections(context, toolId, pickupDirections);
+  return { toolId };
+};
+
+/** An unmoved pin keeps its zip code and stays valid after its owner has moved far away. */
+async function getChangedLocationFields(
+  { member }: MemberContext,
+  account: Account,
+  storedTool: Tool | null,
+  requestedPickup: GeoPoint | undefined,
+) {
+  const storedPickup = storedTool && getPickupPoint(storedTool);
+  const pickup = requestedPickup ?? storedPickup ?? account.publicPoint;
+  if (isEqual(pickup, storedPickup)) return {};
+  if (getDistanceKm(pickup, getHomePoint(account)) > LIMITS.pickupMaxDistanceKm) {
+    const message = `Choose a pickup point within ${LIMITS.pickupMaxDistanceKm} km of your home.`;
+    throw new DomainError("invalid-argument", message, "pickup");
+  }
+  return getLocationFields(pickup, member, account);
+}
+
+function incrementToolCount({ transaction, member }: MemberContext): void {
+  if (member.toolCount >= LIMITS.toolMaxCount) {
+    const message = `You can list up to ${LIMITS.toolMaxCount} tools. Delete one to add another.`;
+    throw new DomainError("resource-exhausted", message);
+  }
+  transaction.update(getMemberPath(member.id), { toolCount: member.toolCount + 1 });
+}
+
+function savePickupDirections({ transaction, member }: MemberContext, toolId: string, text: string) {
+  const path = getPickupDirectionsPath(toolId);
+  if (text) transaction.set(path, { ownerId: member.id, text });
+  else transaction.delete(path);
+}
