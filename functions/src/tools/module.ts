@@ -1,3 +1,9 @@
 import type { ServerModule } from "../core/serverModule";
+import { blockToolDates, unblockToolDates } from "./blockedDates";
+import { deleteTool } from "./deleteTool";
+import { saveTool } from "./saveTool";
+import { setToolPaused } from "./setToolPaused";
 
-export const toolModule = { commands: {} } satisfies ServerModule;
+export const toolModule = {
+  commands: { saveTool, setToolPaused, deleteTool, blockToolDates, unblockToolDates },
+} satisfies ServerModule;

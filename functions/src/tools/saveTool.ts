@@ -5,10 +5,12 @@ import { getDistanceKm, type GeoPoint } from "@domain/common/geo";
 import { getMemberPath, getPickupDirectionsPath, getToolPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
 import { getHomePoint, type Account } from "@domain/members/account";
+import { getSearchFields } from "@domain/search/keys";
 import { getPickupPoint, getStatusFields, type Tool } from "@domain/tools/tool";
 
 import { consumeRateLimit } from "../core/rateLimit";
 import type { CommandHandler, MemberContext } from "../core/serverModule";
+import { updateToolPhotos } from "../media/photoReferences";
 import { readAccount } from "../members/readAccount";
 import { getLocationFields, getOwnerFields } from "./derivedFields";
 import { readOwnTool } from "./readOwnTool";
@@ -21,11 +23,15 @@ export const saveTool: CommandHandler<"saveTool"> = async (context, input) => {
     readAccount(context, member.id),
     consumeRateLimit(context, "toolSave", member.id),
   ]);
+  await updateToolPhotos(context, {
+    previousUrls: storedTool?.photoUrls ?? [],
+    nextUrls: input.photoUrls,
+  });
 
   const toolId = storedToolId ?? db.collection("tools").doc().id;
   const fields = {
     ...details,
-    nameTokens: [],
+    ...getSearchFields(input.name),
     ...(await getChangedLocationFields(context, account, storedTool, pickup)),
     parts: parts ?? storedTool?.parts ?? [],
     updatedAt: now,
@@ -73,7 +79,11 @@ function incrementToolCount({ transaction, member }: MemberContext): void {
   transaction.update(getMemberPath(member.id), { toolCount: member.toolCount + 1 });
 }
 
-function savePickupDirections({ transaction, member }: MemberContext, toolId: string, text: string) {
+function savePickupDirections(
+  { transaction, member }: MemberContext,
+  toolId: string,
+  text: string,
+) {
   const path = getPickupDirectionsPath(toolId);
   if (text) transaction.set(path, { ownerId: member.id, text });
   else transaction.delete(path);

@@ -1,0 +1,60 @@
+import { compact } from "es-toolkit";
+
+import {
+  getAccountPath,
+  getMemberPath,
+  getPickupDirectionsPath,
+  getToolPath,
+} from "@domain/common/paths";
+import { accountSchema } from "@domain/members/account";
+import { memberSchema } from "@domain/members/member";
+import { toolSchema } from "@domain/tools/tool";
+
+import { iteratePages } from "../core/documents";
+import type { Server } from "../core/server";
+import { runTransaction, type TransactionContext } from "../core/transaction";
+import { getLocationFields, getOwnerFields } from "./derivedFields";
+
+const PAGE_SIZE = 50;
+
+async function* iterateToolIdPages({ db }: Server, ownerId: string): AsyncGenerator<string[]> {
+  const query = db.collection("tools").where("ownerId", "==", ownerId).select();
+  for await (const page of iteratePages(query, PAGE_SIZE)) yield page.map(({ id }) => id);
+}
+
+/** Rewrites the owner's name and rating on each tool, and moves those on the public point. */
+export async function syncToolMemberCopies(server: Server, uid: string): Promise<void> {
+  for await (const toolIds of iterateToolIdPages(server, uid)) {
+    await runTransaction(server, (context) => syncTools(context, uid, toolIds));
+  }
+}
+
+/** Reads the owner inside the transaction, so that a slower, older job cannot write stale values. */
+async function syncTools({ transaction }: TransactionContext, uid: string, toolIds: string[]) {
+  const [owner, account, tools] = await Promise.all([
+    transaction.get(getMemberPath(uid), memberSchema),
+    transaction.get(getAccountPath(uid), accountSchema),
+    Promise.all(toolIds.map((toolId) => transaction.get(getToolPath(toolId), toolSchema))),
+  ]);
+  if (!owner || !account) return;
+
+  const publicPointFields = await getLocationFields(account.publicPoint, owner, account);
+  for (const tool of compact(tools)) {
+    transaction.update(getToolPath(tool.id), {
+      ...getOwnerFields(owner),
+      ...(tool.usesPublicPoint && publicPointFields),
+    });
+  }
+}
+
+export async function removeToolMemberData(server: Server, uid: string): Promise<void> {
+  const { db } = server;
+  for await (const toolIds of iterateToolIdPages(server, uid)) {
+    const batch = db.batch();
+    for (const toolId of toolIds) {
+      batch.delete(db.doc(getToolPath(toolId)));
+      batch.delete(db.doc(getPickupDirectionsPath(toolId)));
+    }
+    await batch.commit();
+  }
+}

@@ -1,0 +1,25 @@
+import { DomainError } from "@domain/common/errors";
+import { getToolPath } from "@domain/common/paths";
+import { getStatusFields } from "@domain/tools/tool";
+
+import { consumeRateLimit } from "../core/rateLimit";
+import type { CommandHandler } from "../core/serverModule";
+import { readOwnTool } from "./readOwnTool";
+
+export const setToolPaused: CommandHandler<"setToolPaused"> = async (context, input) => {
+  const [tool] = await Promise.all([
+    readOwnTool(context, input.toolId),
+    consumeRateLimit(context, "toolSave", context.member.id),
+  ]);
+  if (input.paused && tool.status === "onLoan") {
+    throw new DomainError("failed-precondition", "This tool is on loan. Pause it once it's back.");
+  }
+
+  // A loan approved before the pause can be picked up during it.
+  const listedStatus = tool.bookings.some(({ isActive }) => isActive) ? "onLoan" : "available";
+  context.transaction.update(getToolPath(tool.id), {
+    ...getStatusFields(input.paused ? "paused" : listedStatus),
+    updatedAt: context.now,
+  });
+  return {};
+};
