@@ -16,6 +16,6 @@ export const ART_COLORS = {
   orange: light.accent,
   orangeDark: "#D9701A",
   skinLight: "#F3C09B",
-  skinDark: "#A66A43",
-  hair: "#54382A",
+  skinDark: "#B4774D",
+  hair: "#61402C",
 };

@@ -10,7 +10,6 @@ import { Drill, Toolbox } from "../shapes/tools";
 export function LendScene() {
   return (
     <>
-      <Bush x={130} y={212} scale={1.5} />
       <Drill x={137} y={86} angle={-8} scale={0.95} />
       <Neighbor x={74} y={210} scale={1.08} character="lender" pose="raised" />
       <Fence x={30} y={212} scale={1.1} picketCount={7} />

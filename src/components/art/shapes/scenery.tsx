@@ -20,8 +20,8 @@ export function Backdrop() {
       />
       <Path
         d="M48 84a8 8 0 0 1 2-16 13 13 0 0 1 25-3 10 10 0 0 1 3 19ZM232 112a6 6 0 0 1 2-12 10 10 0 0 1 19-2 7 7 0 0 1 3 14Z"
-        fill={colors.surface}
-        opacity={0.8}
+        fill={colors.primary}
+        opacity={0.16}
       />
       <Stroke
         d="M22 214h256M6 214h5M289 214h5M84 228h86M184 228h28"
