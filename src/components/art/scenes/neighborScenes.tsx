@@ -4,7 +4,7 @@ import { ART_COLORS } from "../artColors";
 import { Neighbor } from "../shapes/Neighbor";
 import { Stroke, Transform } from "../shapes/primitives";
 import { Bush, Fence, House, Plant } from "../shapes/scenery";
-import { Badge, Panel, Sparkle, Star } from "../shapes/symbols";
+import { Badge, Panel, Star } from "../shapes/symbols";
 import { Wrench } from "../shapes/tools";
 
 export function MessagesScene() {
