@@ -8,6 +8,8 @@ import { timestampSchema } from "@domain/common/schemas";
 import { LIMITS } from "@domain/limits";
 import { pushTokenSchema } from "@domain/notices/pushToken";
 
+import { iteratePages } from "../core/documents";
+import type { Server } from "../core/server";
 import type { CommandHandler } from "../core/serverModule";
 
 /** `pushTokens/{sha256(token)}`. The id derives from the token, so a token has one owner. */
@@ -55,3 +57,9 @@ export const unregisterPushToken: CommandHandler<"unregisterPushToken"> = async 
   if (registration?.ownerId === member.id) transaction.delete(getPushTokenPath(token));
   return {};
 };
+
+export async function deletePushTokens({ db }: Server, ownerId: string): Promise<void> {
+  for await (const page of iteratePages(queryPushTokens(db, ownerId))) {
+    await Promise.all(page.map(({ ref }) => ref.delete()));
+  }
+}
