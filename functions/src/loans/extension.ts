@@ -1,0 +1,74 @@
+import {
+  addLocalDays,
+  formatLocalDate,
+  type DateRange,
+  type LocalDate,
+} from "@domain/common/dates";
+import { DomainError } from "@domain/common/errors";
+import { LOAN_TOO_LONG_MESSAGE } from "@domain/loans/commands";
+import { getExtensionDates, getMaxEndDate } from "@domain/loans/handoff";
+import type { Loan } from "@domain/loans/loan";
+
+import type { CommandHandler } from "../core/serverModule";
+import { readContactableMember } from "../safety/contact";
+import { readCompetingCalendar, requireFreeDates } from "./bookings";
+import { declineOverlappingRequests } from "./declineRequests";
+import { runLoanAction } from "./runLoanAction";
+
+/** The days that ending on `endDate` adds to `loan`. Throws if they make it too long. */
+function getAddedDates(loan: Loan, endDate: LocalDate): DateRange {
+  if (endDate > getMaxEndDate(loan.startDate)) {
+    throw new DomainError("invalid-argument", LOAN_TOO_LONG_MESSAGE, "endDate");
+  }
+  return { startDate: addLocalDays(loan.endDate, 1), endDate };
+}
+
+function requireCurrentRequest(loan: Loan, endDate: LocalDate): void {
+  if (loan.requestedEndDate !== endDate) {
+    throw new DomainError("failed-precondition", "The requested date has changed.");
+  }
+}
+
+export const requestExtension: CommandHandler<"requestExtension"> = (
+  context,
+  { loanId, endDate },
+) =>
+  runLoanAction(context, loanId, "requestExtension", async (loan) => {
+    const addedDates = getAddedDates(loan, endDate);
+    if (!getExtensionDates(loan, context.now).includes(endDate)) {
+      throw new DomainError("invalid-argument", "Choose a later end date.", "endDate");
+    }
+    const [calendar] = await Promise.all([
+      readCompetingCalendar(context, loan),
+      readContactableMember(context, loan.lenderId),
+    ]);
+    requireFreeDates(calendar, addedDates, context.now);
+    return { changes: { requestedEndDate: endDate }, detail: `Until ${formatLocalDate(endDate)}` };
+  });
+
+export const approveExtension: CommandHandler<"approveExtension"> = (
+  context,
+  { loanId, endDate },
+) =>
+  runLoanAction(context, loanId, "approveExtension", async (loan) => {
+    requireCurrentRequest(loan, endDate);
+    const addedDates = getAddedDates(loan, endDate);
+    requireFreeDates(await readCompetingCalendar(context, loan), addedDates, context.now);
+    await declineOverlappingRequests(context, loan, addedDates);
+    return {
+      changes: { endDate, requestedEndDate: null },
+      detail: `Now due back on ${formatLocalDate(endDate)}`,
+    };
+  });
+
+export const declineExtension: CommandHandler<"declineExtension"> = (
+  context,
+  { loanId, endDate },
+) =>
+  runLoanAction(context, loanId, "declineExtension", (loan) => {
+    requireCurrentRequest(loan, endDate);
+    return {
+      changes: { requestedEndDate: null },
+      detail: `Still due back on ${formatLocalDate(loan.endDate)}`,
+    };
+  });

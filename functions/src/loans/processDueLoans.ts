@@ -1,0 +1,25 @@
+import type { Loan } from "@domain/loans/loan";
+import { listDueReminders } from "@domain/loans/reminders";
+import { applyDeadline } from "@domain/loans/stateMachine";
+
+import type { ScheduledTask } from "../core/serverModule";
+import type { TransactionContext } from "../core/transaction";
+import { processLoans } from "./queries";
+import { saveLoanChange } from "./runLoanAction";
+import { createLoanNotice } from "./writeLoan";
+
+async function processDueLoan(context: TransactionContext, storedLoan: Loan): Promise<void> {
+  const loan = applyDeadline(storedLoan, context.now);
+  for (const { recipientIds, title, body } of listDueReminders(loan, context.now)) {
+    for (const recipientId of recipientIds) {
+      await createLoanNotice(context, loan, recipientId, { category: "reminders", title, body });
+    }
+  }
+  await saveLoanChange(context, storedLoan, { ...loan, remindedAt: context.now });
+}
+
+/** Stores expiries and sends reminders. It reads only the loans that have something due. */
+export const processDueLoans: ScheduledTask = (server) => {
+  const query = server.db.collection("loans").where("nextCheckAt", "<=", server.getNow());
+  return processLoans(server, query, processDueLoan);
+};
