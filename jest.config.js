@@ -20,6 +20,8 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/app"],
+    transform: { "\\.css$": ["<rootDir>/test/support/nativeStylesTransformer.js", { platform }] },
+    setupFilesAfterEnv: ["<rootDir>/test/support/setupNative.ts"],
     moduleNameMapper,
   };
 }

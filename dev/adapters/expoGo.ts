@@ -1,6 +1,5 @@
 import { asyncNoop, noop } from "es-toolkit";
 import { Paths } from "expo-file-system";
-import { PROVIDER_DEFAULT } from "react-native-maps";
 
 import type { Adapters, MediaStore } from "@/types/adapters";
 import type { FunctionsConnection } from "@platform/callFunction";
@@ -15,7 +14,7 @@ export function createAdapters(connection: FunctionsConnection): Adapters {
   const adapters = createPlatformAdapters(connection);
   return {
     ...adapters,
-    MapView: createMapView(PROVIDER_DEFAULT),
+    MapView: createMapView(),
     push: {
       ...adapters.push,
       getToken: () => Promise.resolve(null),

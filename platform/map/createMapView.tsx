@@ -17,7 +17,8 @@ function getAppearanceKey(pin: MapPin): string {
   return JSON.stringify(omit(pin, ["point", "accessibilityLabel"]));
 }
 
-export function createMapView(provider: Provider) {
+/** Without `provider`, the platform's own map is drawn. */
+export function createMapView(provider?: Provider) {
   return function MapView(props: MapViewProps) {
     const { ref, accessibilityLabel, camera, pins, isStatic = false, circle } = props;
     const { onPress, onPinPress, onPinDragEnd, onViewportChange } = props;

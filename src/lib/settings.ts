@@ -32,12 +32,12 @@ export function parseVariables<Output>(schema: z.ZodType<Output>, variables: unk
 export function readSettings(): Settings {
   // Expo inlines a variable only where the code spells out `process.env.EXPO_PUBLIC_NAME`.
   const variables = parseVariables(publicVariablesSchema, {
-    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
-    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-    EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
-    EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
-    EXPO_PUBLIC_INSTALL_URL: process.env.EXPO_PUBLIC_INSTALL_URL,
-    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY as unknown,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID as unknown,
+    EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID as unknown,
+    EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL as unknown,
+    EXPO_PUBLIC_INSTALL_URL: process.env.EXPO_PUBLIC_INSTALL_URL as unknown,
+    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL as unknown,
   });
   return {
     firebase: {

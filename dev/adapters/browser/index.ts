@@ -6,10 +6,10 @@ import type { FunctionsConnection } from "@platform/callFunction";
 import { location } from "@platform/location";
 import { createMediaStore } from "@platform/mediaStore";
 import { network } from "@platform/network";
-import { photoPicker } from "@platform/photoPicker";
 
 import { fileStorage } from "./fileStorage";
 import { LeafletMapView } from "./map/LeafletMapView";
+import { photoPicker } from "./photoPicker";
 import { createPushClient } from "./push";
 import { sharing } from "./sharing";
 import { systemSettings, uncaughtErrors } from "./system";

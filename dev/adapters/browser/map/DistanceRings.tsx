@@ -11,10 +11,11 @@ import {
   type GeoPoint,
 } from "@domain/common/geo";
 
-const RING_STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
+const RING_STEPS = [0.1, 0.2, 0.3, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 const KM_PER_UNIT = { km: 1, mi: 1.609344 };
 const RING_COUNT = 6;
-const MIN_RING_SPACING_PIXELS = 40;
+const MIN_RING_SPACING_PIXELS = 30;
+const MIN_LABELLED_RING_SPACING_PIXELS = 62;
 const MIN_LABELLED_MAP_WIDTH_PIXELS = 200;
 
 interface DistanceRingsProps {
@@ -34,11 +35,14 @@ export function DistanceRings({ center, circleRadiusKm, unit }: DistanceRingsPro
   const [, rerender] = useReducer((count: number) => count + 1, 0);
   const map = useMapEvents({ zoomend: () => rerender(), resize: () => rerender() });
 
+  const size = map.getSize();
+  const hasLabels = size.x >= MIN_LABELLED_MAP_WIDTH_PIXELS;
+  const minSpacing = hasLabels ? MIN_LABELLED_RING_SPACING_PIXELS : MIN_RING_SPACING_PIXELS;
   const pixelsPerKm = map
     .project(center)
     .distanceTo(map.project(getDestinationPoint(center, 1, 90)));
   const stepKm = RING_STEPS.map((step) => step * KM_PER_UNIT[unit]).find(
-    (candidateKm) => candidateKm * pixelsPerKm >= MIN_RING_SPACING_PIXELS,
+    (candidateKm) => candidateKm * pixelsPerKm >= minSpacing,
   );
   if (!stepKm) return null;
 
@@ -46,7 +50,6 @@ export function DistanceRings({ center, circleRadiusKm, unit }: DistanceRingsPro
     .map((index) => index * stepKm)
     .filter((radiusKm) => Math.abs(radiusKm - (circleRadiusKm ?? 0)) > stepKm * 0.45)
     .concat(circleRadiusKm ?? []);
-  const size = map.getSize();
   const labelBearing = size.x > size.y ? 90 : 0;
   const ringStyle = {
     color: colors.outline,
@@ -72,7 +75,7 @@ export function DistanceRings({ center, circleRadiusKm, unit }: DistanceRingsPro
           interactive={false}
           pathOptions={isCircle ? circleStyle : ringStyle}
         />
-        {size.x >= MIN_LABELLED_MAP_WIDTH_PIXELS && (
+        {hasLabels && (
           <Marker
             position={getDestinationPoint(center, radiusKm, labelBearing)}
             icon={createLabelIcon(formatDistance(radiusKm, unit), isCircle)}

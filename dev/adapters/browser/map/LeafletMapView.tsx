@@ -1,4 +1,4 @@
-import "leaflet/dist/leaflet.css";
+import "./leafletLayout.css";
 import "./map.css";
 
 import { latLng, type LatLngBounds, type Map as LeafletMap } from "leaflet";

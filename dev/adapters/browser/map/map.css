@@ -9,15 +9,15 @@
   pointer-events: none !important;
 }
 
-.map .leaflet-container {
+.leaflet-container {
   height: 100%;
   background: rgb(var(--color-subtle));
   font-family: Poppins_500Medium, sans-serif;
 }
 
-.map .leaflet-tile {
-  --major-line: rgb(var(--color-border) / 0.55) 1px, transparent 1px;
-  --minor-line: rgb(var(--color-border) / 0.3) 1px, transparent 1px;
+.leaflet-tile {
+  --major-line: rgb(var(--color-border) / 0.8) 1px, transparent 1px;
+  --minor-line: rgb(var(--color-border) / 0.4) 1px, transparent 1px;
   background:
     linear-gradient(to right, var(--major-line)) 0 0 / 50% 50%,
     linear-gradient(to bottom, var(--major-line)) 0 0 / 50% 50%,
@@ -29,7 +29,7 @@
   display: block;
 }
 
-.map .map-ring-label {
+.map-ring-label {
   display: flex;
   justify-content: center;
 }
@@ -51,27 +51,31 @@
   color: rgb(var(--color-background));
 }
 
-.map .leaflet-container .leaflet-bar {
+.leaflet-bar {
+  display: grid;
+  gap: 1px;
   overflow: hidden;
   border: 1px solid rgb(var(--color-border));
   border-radius: 12px;
+  background: rgb(var(--color-border));
 }
 
-.map .leaflet-container .leaflet-bar a {
+.leaflet-bar a {
   width: 44px;
-  height: 44px;
-  border-color: rgb(var(--color-border));
+  outline-offset: -4px;
   background: rgb(var(--color-surface));
   color: rgb(var(--color-foreground));
-  font:
-    22px / 44px Poppins_400Regular,
-    sans-serif;
+  font-size: 22px;
+  line-height: 44px;
+  text-align: center;
 }
 
-.map .leaflet-control-scale-line {
-  border-color: rgb(var(--color-outline));
-  background: rgb(var(--color-subtle));
+.leaflet-control-scale-line {
+  padding: 0 6px;
+  border: solid rgb(var(--color-outline));
+  border-width: 0 2px 2px;
+  border-radius: 0 0 4px 4px;
   color: rgb(var(--color-foreground));
   font-size: 11px;
-  text-shadow: none;
+  white-space: nowrap;
 }

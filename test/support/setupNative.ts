@@ -1,0 +1,30 @@
+import "react-native-gesture-handler/jestSetup";
+// NativeWind skips this registration of React Native's components under Jest.
+import "react-native-css-interop/dist/runtime/components";
+import "@/global.css";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-maps", () => jest.requireActual("./nativeMapMock"));
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
+
+Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker: jest.fn() } });
+// jest-expo mocks only the native modules that exist on iOS.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoTopicSubscriptionModule: {},
+});
