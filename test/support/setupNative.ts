@@ -26,5 +26,4 @@ Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker: jes
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
-  ExpoTopicSubscriptionModule: {},
 });
