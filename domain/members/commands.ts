@@ -47,4 +47,6 @@ export const memberCommands = {
     result: emptyResultSchema,
   },
   updateHome: { input: homeInputSchema, result: z.object({ zip: z.string() }) },
+  /** Open to suspended members too. */
+  deleteAccount: { access: "signedIn", input: z.object({}), result: emptyResultSchema },
 } satisfies CommandDefinitions;

@@ -1,7 +1,9 @@
 import type { ServerModule } from "../core/serverModule";
 import { sendResetCodeJob } from "../passwordReset/sendResetCode";
 import { createProfile } from "./createProfile";
+import { deleteAccount } from "./deleteAccount";
 import { geocodeAddress } from "./geocodeAddress";
+import { removeMemberDataJob } from "./removeMemberData";
 import { syncMemberCopiesJob } from "./syncMemberCopies";
 import { updateDisplayName, updateHome } from "./updateProfile";
 
@@ -11,6 +13,7 @@ export const memberModule = {
     createProfile,
     updateDisplayName,
     updateHome,
+    deleteAccount,
   },
-  jobs: [syncMemberCopiesJob, sendResetCodeJob],
+  jobs: [syncMemberCopiesJob, removeMemberDataJob, sendResetCodeJob],
 } satisfies ServerModule;

@@ -1,15 +1,17 @@
 import { z } from "zod";
 
+import { syncChatMemberCopies } from "../chat/memberLifecycle";
 import type { Job } from "../core/jobs";
-import type { Server } from "../core/server";
+import { syncLoanMemberCopies } from "../loans/memberLifecycle";
+import { syncToolMemberCopies } from "../tools/memberLifecycle";
 
-const SYNC_STEPS: ((server: Server, uid: string) => Promise<void>)[] = [];
-
-/** Rewrites every denormalized copy of a member's name and rating from `users/{uid}`. */
+/** Rewrites every denormalized copy of a member's name, rating and public point. */
 export const syncMemberCopiesJob: Job<{ uid: string }> = {
   type: "syncMemberCopies",
   payloadSchema: z.object({ uid: z.string() }),
   async run(server, { uid }) {
-    for (const syncCopies of SYNC_STEPS) await syncCopies(server, uid);
+    await syncToolMemberCopies(server, uid);
+    await syncLoanMemberCopies(server, uid);
+    await syncChatMemberCopies(server, uid);
   },
 };

@@ -7,6 +7,7 @@ import { resetConfirmationSchema } from "@domain/members/credentials";
 import type { Caller } from "../core/caller";
 import type { Server } from "../core/server";
 import { runTransaction } from "../core/transaction";
+import { deletePushTokens } from "../notices/pushTokens";
 import { getResetRecordPath, hashResetCode, resetRecordSchema } from "./resetRecord";
 
 /** Resolves to whether `code` is valid. It must not throw, or the attempt would be rolled back. */
@@ -42,5 +43,6 @@ export async function confirmReset(server: Server, _caller: Caller | null, data:
   const { uid } = await server.auth.getUserByEmail(email);
   await server.auth.updateUser(uid, { password: newPassword });
   await server.auth.revokeRefreshTokens(uid);
+  await deletePushTokens(server, uid);
   return {};
 }

@@ -113,6 +113,12 @@ describe("confirmReset", () => {
     expect(revokeRefreshTokens).toHaveBeenCalledWith(member.uid);
   });
 
+  it("deletes the member's push tokens", async () => {
+    await server.runCommand(member, "registerPushToken", { platform: "ios", token: "ab12" });
+    await submitCode(getLastCode());
+    expect(await server.readCollection("pushTokens")).toEqual([]);
+  });
+
   it("accepts a code typed with spaces", async () => {
     await expect(submitCode([...getLastCode()].join(" "))).resolves.toEqual({});
   });
