@@ -37,7 +37,8 @@ function getDayWindow({ timeZone }: Loan, date: LocalDate) {
 }
 
 function listPickupReminders(loan: Loan): Reminder[] {
-  if (loan.state !== "approved" || loan.pickupRecord || loan.meeting?.isAccepted) return [];
+  if (loan.state !== "approved" || loan.pickupRecord) return [];
+  if (loan.meeting?.isAccepted || loan.isToolDelayed) return [];
   return [
     {
       ...getDayWindow(loan, loan.startDate),
@@ -49,7 +50,7 @@ function listPickupReminders(loan: Loan): Reminder[] {
 }
 
 function listMeetingReminders(loan: Loan): Reminder[] {
-  if (!loan.meeting?.isAccepted) return [];
+  if (!loan.meeting?.isAccepted || loan.isToolDelayed) return [];
   const { startsAt } = loan.meeting;
   return [
     {

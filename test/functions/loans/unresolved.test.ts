@@ -1,0 +1,96 @@
+import { findDeletionHold } from "@functions/loans/memberLifecycle";
+import { runTransaction } from "@functions/core/transaction";
+
+import { createLoan, readLoan, recordHandoff } from "../../support/loans";
+import { createTestServer } from "../../support/server";
+import { countNotices, getPortlandTime, readLoanNotices, runScheduleAt } from "./helpers";
+
+let server;
+beforeEach(() => {
+  server = createTestServer();
+});
+afterEach(() => server.close());
+
+function closeUnresolved(loan, member) {
+  return server.runCommand(member, "closeLoanUnresolved", { loanId: loan.id, reason: "No reply." });
+}
+
+test.each([
+  ["approved", "pickup"],
+  ["active", "return"],
+])("a borrower ends an %s loan 14 days after recording its %s", async (state, stage) => {
+  const loan = await createLoan(server, { state });
+  await recordHandoff(server, loan, loan.borrower, stage);
+
+  server.advanceTime({ days: 13 });
+  await expect(closeUnresolved(loan, loan.borrower)).rejects.toThrow("after waiting 14 days");
+  server.advanceTime({ days: 1 });
+  await closeUnresolved(loan, loan.borrower);
+
+  expect(await readLoan(server, loan.id)).toMatchObject({ state: "closed", outcome: "unresolved" });
+});
+
+describe("when a lender ends a loan that is 14 days overdue", () => {
+  let loan, laterLoan;
+  beforeEach(async () => {
+    loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
+    const { lender, tool } = loan;
+    laterLoan = await createLoan(server, { lender, tool, startDate: "2030-07-01" });
+    server.setNow(getPortlandTime("2030-06-17"));
+    await closeUnresolved(loan, lender);
+  });
+
+  test("the tool is paused and its dates are free", async () => {
+    expect(await server.readDocument(`tools/${loan.tool.id}`)).toMatchObject({
+      status: "paused",
+      isListed: false,
+      bookings: [],
+    });
+  });
+
+  test("a report is stored", async () => {
+    expect(await server.readCollection("reports")).toMatchObject([
+      {
+        reporterId: loan.lender.uid,
+        targetId: loan.borrower.uid,
+        reason: expect.stringContaining("No reply."),
+      },
+    ]);
+  });
+
+  test("later borrowers are told", async () => {
+    expect(await readLoanNotices(server, laterLoan.borrower, laterLoan)).toMatchObject([
+      { body: expect.stringContaining("ended unresolved") },
+    ]);
+  });
+
+  test("reminders stop", async () => {
+    await runScheduleAt(server, getPortlandTime("2030-06-18"));
+
+    expect(await countNotices(server, loan.borrower, loan, "A loan is overdue")).toBe(0);
+  });
+
+  test("it does not count as returned on time", async () => {
+    expect(await server.readDocument(`users/${loan.borrower.uid}`)).toMatchObject({
+      borrowedCount: 1,
+      onTimeReturnCount: 0,
+    });
+  });
+
+  test("a party can rate for 14 days", async () => {
+    const input = { loanId: loan.id, stars: 1 };
+    server.advanceTime({ days: 13 });
+    await expect(server.runCommand(loan.lender, "rateLoan", input)).resolves.toEqual({});
+
+    server.advanceTime({ days: 1 });
+    await expect(server.runCommand(loan.borrower, "rateLoan", input)).rejects.toThrow("has passed");
+  });
+
+  test("it no longer holds account deletion", async () => {
+    const hold = await runTransaction(server, (context) =>
+      findDeletionHold(context, loan.lender.uid),
+    );
+
+    expect(hold).toBeNull();
+  });
+});
