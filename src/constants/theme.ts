@@ -58,3 +58,7 @@ export const FONT_FAMILIES = {
   heading: "Poppins_600SemiBold",
   display: "Poppins_700Bold",
 };
+
+/** The space between content and the edge of the screen: Tailwind's `p-4`. */
+export const GUTTER = 16;
+export const HEADER_HEIGHT = 56;

@@ -1,0 +1,17 @@
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+const MAX_SHOWN_COUNT = 9;
+
+/** A red count, hidden at zero. Its parent's accessible label should state the count. */
+export function Badge({ count, className = "" }: { count: number; className?: string }) {
+  if (count === 0) return null;
+  return (
+    <View className={`min-w-[18px] items-center rounded-full bg-danger px-1 ${className}`}>
+      <Text variant="captionStrong" color="on-danger" maxFontSizeMultiplier={1.3}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+  primary: { classes: "bg-primary", color: "on-primary" },
+  secondary: { classes: "bg-primary-soft", color: "primary-strong" },
+  outline: { classes: "border border-border bg-surface", color: "foreground" },
+  text: { classes: "", color: "primary-strong" },
+  danger: { classes: "bg-danger", color: "on-danger" },
+  dangerText: { classes: "", color: "danger" },
+} as const;
+
+const SIZE_CLASSES = { large: "min-h-14 px-5", small: "px-3" };
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZE_CLASSES;
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers where it is ambiguous, as in a list row. */
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "large",
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  className = "",
+}: ButtonProps) {
+  const { classes, color } = VARIANTS[variant];
+  const isLarge = size === "large";
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 ${SIZE_CLASSES[size]} ${classes} ${className}`}
+    >
+      {isLoading ? (
+        <Spinner color={color} />
+      ) : (
+        <>
+          {icon && <Icon name={icon} size={isLarge ? 20 : 18} color={color} />}
+          <Text
+            variant={isLarge ? "bodyStrong" : "label"}
+            color={color}
+            className="shrink text-center"
+          >
+            {label}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+}

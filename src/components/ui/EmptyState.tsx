@@ -1,0 +1,27 @@
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+
+import { Illustration, type IllustrationName } from "../art/Illustration";
+import { Text } from "./Text";
+
+interface EmptyStateProps extends PropsWithChildren {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+}
+
+/** Says why there is nothing to show. `children` are the buttons for the next step. */
+export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  return (
+    <View className="items-center gap-2 px-4 py-8">
+      <Illustration name={illustration} />
+      <Text role="heading" variant="heading" className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text variant="small" color="muted" className="max-w-80 text-center">
+        {message}
+      </Text>
+      <View className="mt-2 w-full max-w-80 gap-2">{children}</View>
+    </View>
+  );
+}

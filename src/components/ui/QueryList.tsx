@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { GUTTER } from "@/constants/theme";
+import type { PagedQueryResult, QueryResult } from "@/types/data";
+
+import { QueryFallback } from "./QueryFallback";
+import type { SkeletonLayout } from "./Skeleton";
+import { Spinner } from "./Spinner";
+import { useBottomInset } from "./useBottomInset";
+
+interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
+  query: QueryResult<Item[]> & Partial<PagedQueryResult<Item>>;
+  emptyState: ReactElement;
+  skeleton?: SkeletonLayout;
+}
+
+/** A full-screen list of a query's items, with its paging and its states. */
+export function QueryList<Item>({ query, emptyState, skeleton, ...props }: QueryListProps<Item>) {
+  const bottomInset = useBottomInset();
+  return (
+    <FlashList
+      data={query.data ?? []}
+      contentContainerStyle={{ padding: GUTTER, paddingBottom: bottomInset }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // FlashList would otherwise keep the old first row in place, and hide a new one above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={query.loadMore}
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
+      }
+      ListFooterComponent={<View className="py-4">{query.isLoadingMore && <Spinner />}</View>}
+      {...props}
+    />
+  );
+}

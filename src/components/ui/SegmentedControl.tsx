@@ -1,0 +1,42 @@
+import { View } from "react-native";
+
+import { Badge } from "./Badge";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string; icon?: IconName; badgeCount?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="tablist" className="flex-row rounded-2xl bg-subtle p-1">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? "foreground" : "muted";
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className={`flex-auto flex-row items-center justify-center gap-1.5 rounded-xl border px-2 ${isSelected ? "border-border bg-background" : "border-transparent"}`}
+          >
+            {option.icon && <Icon name={option.icon} size={18} color={color} />}
+            <Text variant="label" color={color} className="shrink text-center">
+              {option.label}
+            </Text>
+            <Badge count={option.badgeCount ?? 0} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
