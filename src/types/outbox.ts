@@ -25,6 +25,8 @@ const commandItemSchema = baseItemSchema.extend({
   command: z.enum(COMMAND_NAMES),
   input: z.record(z.string(), z.unknown()),
   title: z.string(),
+  imageUrl: z.string().optional(),
+  photosField: z.string(),
   photos: z.array(z.object({ fileKey: z.string(), path: z.string(), url: z.string().nullable() })),
 });
 
@@ -43,6 +45,9 @@ export interface CommandDraft<Name extends CommandName> {
   orderingKey: string;
   /** Names the item wherever unsent items are listed, such as "Request for Step ladder". */
   title: string;
-  /** Local photos to upload first. Their URLs replace `input.photoUrls`. */
+  imageUrl?: string;
+  /** Local photos to upload first. */
   photos?: { uri: string; path: string }[];
+  /** The dotted path in `input` that receives the URLs of `photos`. The default is "photoUrls". */
+  photosField?: string;
 }

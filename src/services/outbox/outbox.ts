@@ -50,10 +50,10 @@ export class Outbox {
   async submitCommand<Name extends CommandName>(
     draft: CommandDraft<Name>,
   ): Promise<SubmitOutcome<CommandResult<Name>>> {
-    const { command, input, orderingKey, title } = draft;
+    const { orderingKey, photosField = "photoUrls" } = draft;
     const baseFields = this.createBaseFields(orderingKey);
     const photos = await this.copyPhotos(baseFields.id, draft.photos ?? []);
-    await this.store.saveItem({ ...baseFields, kind: "command", command, input, title, photos });
+    await this.store.saveItem({ ...draft, ...baseFields, kind: "command", photos, photosField });
     this.flush();
 
     const attempt = this.attempts.get(orderingKey);

@@ -1,3 +1,5 @@
+import { cloneDeep } from "es-toolkit";
+import set from "es-toolkit/compat/set";
 import { FirebaseError } from "firebase/app";
 import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
 
@@ -68,7 +70,8 @@ async function uploadItemPhotos(context: SendContext, item: CommandItem): Promis
 
 async function sendCommand(context: SendContext, item: CommandItem): Promise<unknown> {
   const photoUrls = await uploadItemPhotos(context, item);
-  const input = photoUrls.length > 0 ? { ...item.input, photoUrls } : item.input;
+  const input = cloneDeep(item.input);
+  if (photoUrls.length > 0) set(input, item.photosField, photoUrls);
   await assertSendable(context, item);
   return context.services.api.callFunction("api", { command: item.command, id: item.id, input });
 }

@@ -1,0 +1,29 @@
+import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useState } from "react";
+
+import { Dialog } from "@/components/ui/Dialog";
+
+import { useAppNavigation } from "./stack";
+
+/** Asks before the back button, gesture or arrow leaves a screen that has unsaved changes. */
+export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges() {
+    setBlockedAction(undefined);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <Dialog
+      isVisible={blockedAction !== undefined}
+      title="Discard your changes?"
+      message="What you entered here hasn't been saved."
+      action={{ label: "Discard", variant: "danger", onPress: discardChanges }}
+      cancelLabel="Keep editing"
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { useState } from "react";
+
+import { useAuthState } from "@/hooks/useCurrentMember";
+
+import { accountScreens } from "../account/routes";
+import { getAuthScreens, legalScreens } from "../auth/routes";
+import { chatScreens } from "../chat/routes";
+import { discoveryScreens } from "../discovery/routes";
+import { loanScreens } from "../loans/routes";
+import { neighborScreens } from "../neighbors/routes";
+import { OutboxScreen } from "../system/outbox";
+import { StartupScreen } from "../system/startup";
+import { toolScreens } from "../tools/routes";
+import { linking } from "./linking";
+import { MainTabs } from "./MainTabs";
+import { Stack } from "./stack";
+import { StackHeader } from "./StackHeader";
+import { useNavigationTheme } from "./useNavigationTheme";
+
+const memberScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+    <Stack.Screen name="Outbox" component={OutboxScreen} options={{ title: "Unsent items" }} />
+    {discoveryScreens}
+    {toolScreens}
+    {loanScreens}
+    {chatScreens}
+    {neighborScreens}
+    {accountScreens}
+  </>
+);
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const authState = useAuthState();
+
+  // While a profile loads after sign-in, the form stays mounted and keeps what was typed.
+  const [status, setStatus] = useState(authState.status);
+  if (authState.status !== "loading" && authState.status !== status) setStatus(authState.status);
+
+  if (authState.status === "loading") {
+    const isSigningIn = status === "signedOut" || status === "needsProfile";
+    if (!isSigningIn || authState.query.status !== "loading") {
+      return <StartupScreen query={authState.query} />;
+    }
+  }
+  if (status === "loading") return null;
+
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
+        {status === "active" ? memberScreens : getAuthScreens(status)}
+        <Stack.Group navigationKey={status}>{legalScreens}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

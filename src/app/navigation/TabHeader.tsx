@@ -1,0 +1,28 @@
+import { View } from "react-native";
+
+import { Wordmark } from "@/components/art/Wordmark";
+import { IconButton } from "@/components/ui/IconButton";
+
+import { HeaderFrame } from "./HeaderFrame";
+import { useAppNavigation } from "./stack";
+
+export function TabHeader() {
+  const navigation = useAppNavigation();
+  return (
+    <HeaderFrame className="justify-between pl-4 pr-1.5">
+      <Wordmark />
+      <View className="flex-row">
+        <IconButton
+          icon="chatbubble-ellipses-outline"
+          label="Messages"
+          onPress={() => navigation.navigate("Messages")}
+        />
+        <IconButton
+          icon="notifications-outline"
+          label="Notifications"
+          onPress={() => navigation.navigate("Notifications")}
+        />
+      </View>
+    </HeaderFrame>
+  );
+}
