@@ -36,6 +36,7 @@ export const LIMITS = {
   searchTextMinLength: 2,
   searchTextMaxLength: 60,
   searchResultMaxCount: 50,
+  toolQueryMaxCount: 5000,
 
   photoMaxEdgePixels: 1600,
   thumbnailMaxEdgePixels: 400,

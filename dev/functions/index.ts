@@ -2,5 +2,14 @@ import { createFunctions } from "@functions/createFunctions";
 
 import { createDevServerAdapters } from "./adapters";
 
-export const { api, media, reportCrash, onJobCreated, onScheduleTick } =
-  createFunctions(createDevServerAdapters);
+export const {
+  api,
+  media,
+  reportCrash,
+  requestResetCode,
+  confirmReset,
+  onMessageCreated,
+  onNoticeCreated,
+  onJobCreated,
+  onScheduleTick,
+} = createFunctions(createDevServerAdapters);

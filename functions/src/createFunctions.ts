@@ -3,6 +3,7 @@ import { initializeApp } from "firebase-admin/app";
 import { onDocumentCreated } from "firebase-functions/firestore";
 import { onSchedule } from "firebase-functions/scheduler";
 
+import { deliverMessage } from "./chat/deliverMessage";
 import { createCallable } from "./core/callable";
 import { createServer, type AdapterFactory } from "./core/server";
 import { reportCrash } from "./crashes/reportCrash";
@@ -10,6 +11,9 @@ import { runCommand } from "./dispatch/runCommand";
 import { runJob } from "./dispatch/runJobs";
 import { runScheduledTasks } from "./dispatch/runScheduledTasks";
 import { createMediaFunction } from "./media/createMediaFunction";
+import { pushNotice } from "./notices/pushNotice";
+import { confirmReset } from "./passwordReset/confirmReset";
+import { requestResetCode } from "./passwordReset/requestResetCode";
 
 const BACKGROUND_TIMEOUT_SECONDS = 540;
 
@@ -22,6 +26,15 @@ export function createFunctions(createAdapters: AdapterFactory) {
     api: createCallable(getServer, runCommand, { memory: "512MiB" }),
     media: createMediaFunction(getServer),
     reportCrash: createCallable(getServer, reportCrash),
+    requestResetCode: createCallable(getServer, requestResetCode),
+    confirmReset: createCallable(getServer, confirmReset),
+    onMessageCreated: onDocumentCreated(
+      { document: "{collection}/{conversationId}/messages/{messageId}", retry: true },
+      (event) => deliverMessage(getServer(), event.params),
+    ),
+    onNoticeCreated: onDocumentCreated("users/{uid}/notices/{noticeId}", (event) =>
+      pushNotice(getServer(), event.params),
+    ),
     onJobCreated: onDocumentCreated(
       { document: "jobs/{jobId}", timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
       (event) => runJob(getServer(), event.params.jobId),

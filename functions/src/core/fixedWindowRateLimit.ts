@@ -1,10 +1,9 @@
-import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import { FieldValue } from "firebase-admin/firestore";
 
-import { DomainError } from "@domain/common/errors";
 import { RATE_LIMITS, type RateLimitName } from "@domain/limits";
 
+import { createRateLimitError } from "./rateLimit";
 import type { Server } from "./server";
 
 /**
@@ -16,7 +15,7 @@ export async function consumeFixedWindowRateLimit(
   name: RateLimitName,
   key: string,
 ): Promise<void> {
-  const { maxCount, windowMinutes, subject } = RATE_LIMITS[name];
+  const { maxCount, windowMinutes } = RATE_LIMITS[name];
   const now = getNow();
   const windowMs = minutesToMilliseconds(windowMinutes);
   const windowIndex = Math.floor(now.getTime() / windowMs);
@@ -25,11 +24,5 @@ export async function consumeFixedWindowRateLimit(
   const counter = db.doc(`quotas/${name}_${key}_${windowIndex}`);
   await counter.set({ useCount: FieldValue.increment(1), expiresAt }, { merge: true });
   const useCount = (await counter.get()).get("useCount") as number;
-  if (useCount <= maxCount) return;
-
-  const delay = formatDistanceStrict(expiresAt, now, { roundingMethod: "ceil" });
-  throw new DomainError(
-    "resource-exhausted",
-    `You've reached the limit of ${maxCount} ${subject}. Try again in ${delay}.`,
-  );
+  if (useCount > maxCount) throw createRateLimitError(name, expiresAt, now);
 }

@@ -1,0 +1,39 @@
+import { setGlobalOptions } from "firebase-functions/options";
+
+import { createDevicePushSender } from "./adapters/devicePushSender";
+import { createSmtpMailSender } from "./adapters/smtpMailSender";
+import type { AdapterFactory } from "./core/server";
+import { createFunctions } from "./createFunctions";
+import { createFirestoreFileStore } from "./media/fileStore";
+import { SECRETS, SETTINGS } from "./settings";
+
+setGlobalOptions({ region: "us-central1", secrets: Object.values(SECRETS) });
+
+const createAdapters: AdapterFactory = (db) => ({
+  fileStore: createFirestoreFileStore(db),
+  mediaUrl: `${SETTINGS.functionsUrl.value()}/media`,
+  isExternalPhotoAllowed: () => false,
+  mailSender: createSmtpMailSender({
+    url: SECRETS.smtpUrl.value(),
+    from: SETTINGS.mailFrom.value(),
+  }),
+  pushSender: createDevicePushSender({
+    teamId: SETTINGS.apnsTeamId.value(),
+    keyId: SETTINGS.apnsKeyId.value(),
+    signingKey: SECRETS.apnsSigningKey.value(),
+    bundleId: SETTINGS.apnsBundleId.value(),
+    environment: SETTINGS.apnsEnvironment.value() === "development" ? "development" : "production",
+  }),
+});
+
+export const {
+  api,
+  media,
+  reportCrash,
+  requestResetCode,
+  confirmReset,
+  onMessageCreated,
+  onNoticeCreated,
+  onJobCreated,
+  onScheduleTick,
+} = createFunctions(createAdapters);
