@@ -1,0 +1,32 @@
+import { defineConfig } from "@playwright/test";
+
+import { getAdminEnvironment, getAppUrl, TEST_ADDRESS } from "./dev/runtime/environment";
+import { findProgram } from "./dev/runtime/prerequisites";
+
+Object.assign(process.env, getAdminEnvironment(TEST_ADDRESS.ports));
+
+const executablePath = findProgram(process.env.CHROMIUM_PATH ?? "chromium");
+if (!executablePath) throw new Error("Chromium is missing. Install it, or set CHROMIUM_PATH.");
+
+export default defineConfig({
+  testDir: "test/e2e",
+  tsconfig: "./tsconfig.json",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: getAppUrl(TEST_ADDRESS),
+    viewport: { width: 390, height: 844 },
+    timezoneId: "America/Los_Angeles",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath,
+      // No host name resolves, so the browser can reach nothing but loopback.
+      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${TEST_ADDRESS.host}`],
+    },
+  },
+});

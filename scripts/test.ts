@@ -1,0 +1,23 @@
+import { startEmulators } from "../dev/runtime/emulators";
+import { TEST_ADDRESS } from "../dev/runtime/environment";
+import { getPackageBinary, runProcess } from "../dev/runtime/processes";
+import { runScript } from "../dev/runtime/script";
+import { exportWebBuild, serveWebBuild } from "../dev/runtime/webBuild";
+
+/** Usage: test.ts all | jest [jest arguments] | playwright [playwright arguments] */
+const [suite, ...runnerArgs] = process.argv.slice(2);
+const includesJest = suite !== "playwright";
+const includesPlaywright = suite !== "jest";
+
+async function runTests(): Promise<void> {
+  await Promise.all([startEmulators(TEST_ADDRESS), includesPlaywright && exportWebBuild()]);
+  if (includesJest) {
+    await runProcess({ command: getPackageBinary("jest"), args: runnerArgs });
+  }
+  if (includesPlaywright) {
+    await serveWebBuild(TEST_ADDRESS);
+    await runProcess({ command: getPackageBinary("playwright"), args: ["test", ...runnerArgs] });
+  }
+}
+
+runScript(runTests);

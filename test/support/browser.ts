@@ -1,0 +1,102 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+import { getEmulatorServer } from "./emulatorServer";
+import { reserveNeighborhood } from "./neighborhoods";
+
+export { expect };
+
+/** Chromium logs every 4xx response, which is how the server rejects input. */
+const REJECTION_LOG = /^Failed to load resource: the server responded with a status of 4\d\d/;
+const OFFLINE_LOG = /net::ERR_|Could not reach Cloud Firestore backend/;
+
+const expectedErrorPatterns = new WeakMap();
+
+/** Lets console errors that match `pattern` pass, for a test that causes a failure on purpose. */
+export function allowConsoleError(page, pattern) {
+  expectedErrorPatterns.get(page.context()).push(pattern);
+}
+
+/** Cuts or restores the connection to the emulators. The app's own files still load. */
+export async function setOffline(page, isOffline) {
+  const context = page.context();
+  const appOrigin = new URL(page.url()).origin;
+  allowConsoleError(page, OFFLINE_LOG);
+  if (isOffline) {
+    await context.route(`${appOrigin}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+  }
+  await context.setOffline(isOffline);
+}
+
+export async function signIn(page, { email, password }) {
+  await page.getByRole("textbox", { name: "Email", exact: true }).fill(email);
+  await page.getByRole("textbox", { name: "Password", exact: true }).fill(password);
+  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await expect(page.getByRole("button", { name: "Quick actions" })).toBeVisible();
+}
+
+export function getButton(page, name) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export function getField(page, name) {
+  return page.getByRole("textbox", { name, exact: true });
+}
+
+/** Text on the current screen. Screens beneath it stay in the DOM, hidden. */
+export function getText(page, text, options) {
+  return page
+    .getByText(text, options)
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true });
+}
+
+export const test = baseTest.extend({
+  /** The emulators, with a neighborhood for this test alone. */
+  server: async ({}, provide) => {
+    const server = getEmulatorServer();
+    await provide({ ...server, neighborhood: await reserveNeighborhood(server.db) });
+  },
+
+  /**
+   * `openApp(member, { path, ...contextOptions })` opens the app in a browser of its own, signed in
+   * as `member` unless that is null. A console error or uncaught exception fails the test.
+   */
+  openApp: async ({ browser, baseURL }, provide) => {
+    const contexts = [];
+    const errors = [];
+
+    await provide(async (member, { path, ...contextOptions } = {}) => {
+      const context = await browser.newContext({ reducedMotion: "reduce", ...contextOptions });
+      const patterns = [];
+      contexts.push(context);
+      expectedErrorPatterns.set(context, patterns);
+
+      function recordError(text) {
+        if (!patterns.some((pattern) => pattern.test(text))) errors.push(text);
+      }
+      context.on("weberror", (webError) => recordError(String(webError.error().stack)));
+      context.on("console", (message) => {
+        const { url } = message.location();
+        const isRejection = REJECTION_LOG.test(message.text()) && !url.startsWith(baseURL);
+        if (message.type() === "error" && !isRejection) recordError(`${message.text()} (${url})`);
+      });
+
+      const page = await context.newPage();
+      if (member) {
+        await page.goto("/sign-in");
+        await signIn(page, member);
+      }
+      if (path || !member) await page.goto(path ?? "/");
+      return page;
+    });
+
+    const unexpectedErrors = [...errors];
+    for (const context of contexts) {
+      await context.unrouteAll({ behavior: "ignoreErrors" });
+      await context.close();
+    }
+    expect(unexpectedErrors).toEqual([]);
+  },
+});
