@@ -1,6 +1,7 @@
 import { getMemberPath, getPickupDirectionsPath, getToolPath } from "@domain/common/paths";
 
 import type { CommandHandler } from "../core/serverModule";
+import { declineRequestsForDeletedTool } from "../loans/toolLifecycle";
 import { updateToolPhotos } from "../media/photoReferences";
 import { readOwnTool } from "./readOwnTool";
 
@@ -8,7 +9,10 @@ import { readOwnTool } from "./readOwnTool";
 export const deleteTool: CommandHandler<"deleteTool"> = async (context, { toolId }) => {
   const { transaction, member } = context;
   const tool = await readOwnTool(context, toolId);
-  await updateToolPhotos(context, { previousUrls: tool.photoUrls, nextUrls: [] });
+  await Promise.all([
+    updateToolPhotos(context, { previousUrls: tool.photoUrls, nextUrls: [] }),
+    declineRequestsForDeletedTool(context, toolId),
+  ]);
 
   transaction.delete(getToolPath(toolId));
   transaction.delete(getPickupDirectionsPath(toolId));

@@ -10,6 +10,7 @@ import { getPickupPoint, getStatusFields, type Tool } from "@domain/tools/tool";
 
 import { consumeRateLimit } from "../core/rateLimit";
 import type { CommandHandler, MemberContext } from "../core/serverModule";
+import { updateLoanPickupDirections } from "../loans/toolLifecycle";
 import { updateToolPhotos } from "../media/photoReferences";
 import { readAccount } from "../members/readAccount";
 import { getLocationFields, getOwnerFields } from "./derivedFields";
@@ -50,7 +51,10 @@ export const saveTool: CommandHandler<"saveTool"> = async (context, input) => {
       createdAt: now,
     });
   }
-  if (pickupDirections !== undefined) savePickupDirections(context, toolId, pickupDirections);
+  if (pickupDirections !== undefined) {
+    savePickupDirections(context, toolId, pickupDirections);
+    if (storedTool) await updateLoanPickupDirections(context, toolId, pickupDirections);
+  }
   return { toolId };
 };
 

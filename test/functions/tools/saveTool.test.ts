@@ -5,6 +5,7 @@ import { LIMITS } from "@domain/limits";
 import { getHomePoint } from "@domain/members/account";
 import { getPickupPoint } from "@domain/tools/tool";
 
+import { createLoan, readLoan } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { uploadPhoto } from "../../support/photos";
 import { createTestServer } from "../../support/server";
@@ -172,6 +173,14 @@ describe("pickup directions", () => {
       text: "Side gate",
     });
     expect(JSON.stringify(await readTool(tool))).not.toContain("Side gate");
+  });
+
+  test("reach an approved loan when they change", async () => {
+    const loan = await createLoan(server, { lender: owner, state: "approved" });
+
+    await editTool(loan.tool, { pickupDirections: "Back porch" });
+
+    expect((await readLoan(server, loan.id)).pickupDirections).toBe("Back porch");
   });
 
   test("are deleted when cleared", async () => {
