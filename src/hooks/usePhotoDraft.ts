@@ -14,13 +14,16 @@ export function usePhotoDraft(options: PhotoDraftOptions) {
   const { adapters } = useServices();
   const session = useSession();
   const [draft] = useState(() => new PhotoDraft(adapters, session, options));
+  const state = useStore(draft.store);
 
   useEffect(() => {
     draft.restore().catch(showErrorToast);
   }, [draft]);
 
   return {
-    ...useStore(draft.store),
+    ...state,
+    isFull: state.photos.length >= options.maxCount,
+    addFiles: (uris: string[]) => draft.addFiles(uris),
     pickPhotos: (source: PhotoSource) => draft.pickPhotos(source).catch(showErrorToast),
     removePhoto: (photo: DraftPhoto) => draft.removePhoto(photo).catch(showErrorToast),
     movePhoto: (photo: DraftPhoto, targetIndex: number) =>

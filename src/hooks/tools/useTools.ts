@@ -5,7 +5,7 @@ import {
   createToolQuery,
 } from "@/services/tools/toolQueries";
 
-import { usePagedQuery } from "./usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 /** `data` is null when the tool is deleted, or paused by another member. */
 export function useTool(toolId: string) {

@@ -9,7 +9,7 @@ import { uploadPhoto } from "@/services/core/uploadPhoto";
 import type { DraftPhoto, UploadState } from "@/types/photos";
 import { getErrorMessage } from "@/utils/errors";
 
-import { useIsOnline } from "./useIsOnline";
+import { useIsOnline } from "../useIsOnline";
 
 /** Uploads each local photo of `photos` in the background, and resumes after time offline. */
 export function useToolPhotoUploads(photos: DraftPhoto[]) {

@@ -1,7 +1,7 @@
 import { useSession } from "@/context/SessionContext";
 import { createNeighborsQuery } from "@/services/tools/toolQueries";
 
-import { usePagedQuery } from "./usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 export function useNeighbors() {
   const { uid } = useSession();
