@@ -15,7 +15,8 @@ export interface ConversationSummary {
   otherId: string;
   otherName: string;
   /** What the conversation is about, or null for a direct thread. */
-  subject: { type: "loan" | "sos"; title: string } | null;
+  subject:
+    { type: "loan"; title: string; loan: Loan } | { type: "sos"; title: string; id: string } | null;
   lastMessage: Conversation["lastMessage"];
   unreadCount: number;
 }
@@ -26,7 +27,7 @@ export function summarizeLoan(loan: Loan, viewerId: string): ConversationSummary
     ref: { collection: "loans", conversationId: loan.id },
     otherId: other.id,
     otherName: other.name,
-    subject: { type: "loan", title: loan.toolName },
+    subject: { type: "loan", title: loan.toolName, loan },
     lastMessage: loan.lastMessage,
     unreadCount: getUnreadCount(loan, viewerId),
   };
@@ -38,7 +39,7 @@ export function summarizeThread(thread: Thread, viewerId: string): ConversationS
     ref: { collection: "threads", conversationId: thread.id },
     otherId,
     otherName: thread.participantNames[otherId] ?? "",
-    subject: thread.sos && { type: "sos", title: thread.sos.title },
+    subject: thread.sos && { type: "sos", ...thread.sos },
     lastMessage: thread.lastMessage,
     unreadCount: getUnreadCount(thread, viewerId),
   };

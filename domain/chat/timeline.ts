@@ -1,6 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { isSameDay } from "date-fns/isSameDay";
-import { differenceBy, sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
 import { describeLoanEvent } from "../loans/events";
 import type { Loan, LoanEvent } from "../loans/loan";
@@ -9,18 +9,17 @@ import type { Message } from "./message";
 /** One sender's consecutive messages share a timestamp while they are less than this far apart. */
 const GROUP_GAP_MINUTES = 5;
 
-/** A message that is still in the outbox. */
-export interface UnsentMessage {
+/** A message as the outbox knows it. A "sent" one may not have reached the listener yet. */
+export interface OutboxMessage {
   id: string;
   text: string;
   time: Date;
-  status: "sending" | "waiting" | "rejected";
-  errorMessage?: string;
+  status: "sending" | "waiting" | "rejected" | "sent";
 }
 
-export interface MessageEntry extends Omit<UnsentMessage, "status"> {
+export interface MessageEntry extends Omit<OutboxMessage, "status"> {
   type: "message";
-  status: UnsentMessage["status"] | "sent" | "read" | "received";
+  status: OutboxMessage["status"] | "read" | "received";
   isLastInGroup: boolean;
 }
 
@@ -40,11 +39,11 @@ interface TimelineInput {
   messages: Message[];
   hasOlderMessages: boolean;
   /** In sending order. */
-  unsentMessages: UnsentMessage[];
+  outboxMessages: OutboxMessage[];
   loan: Loan | null;
 }
 
-function listSentMessages({ messages, viewerId }: TimelineInput): MessageEntry[] {
+function listServerMessages({ messages, viewerId }: TimelineInput): MessageEntry[] {
   return [...messages].reverse().map(({ id, text, senderId, sentAt, readBy }) => {
     const ownStatus = readBy.some((uid) => uid !== senderId) ? "read" : "sent";
     const status = senderId === viewerId ? ownStatus : "received";
@@ -52,12 +51,30 @@ function listSentMessages({ messages, viewerId }: TimelineInput): MessageEntry[]
   });
 }
 
+function isInLoadedRange({ messages, hasOlderMessages }: TimelineInput, time: Date): boolean {
+  const oldestMessage = messages.at(-1);
+  return !hasOlderMessages || !oldestMessage || time >= oldestMessage.sentAt;
+}
+
+/** A sent message that the page lacks is either on its way to the listener or older than the page. */
+function listUndeliveredMessages(input: TimelineInput): MessageEntry[] {
+  const loadedIds = new Set(input.messages.map(({ id }) => id));
+  const lastLoadedIndex = input.outboxMessages.findLastIndex(({ id }) => loadedIds.has(id));
+  return input.outboxMessages
+    .filter(({ id, status, time }, index) =>
+      status === "sent"
+        ? index > lastLoadedIndex && isInLoadedRange(input, time)
+        : !loadedIds.has(id),
+    )
+    .map((message) => ({ ...message, type: "message", isLastInGroup: true }));
+}
+
 /** Omits events from before the loaded page, whose neighboring messages are not known yet. */
-function listEvents({ loan, messages, hasOlderMessages, viewerId }: TimelineInput): EventEntry[] {
+function listEvents(input: TimelineInput): EventEntry[] {
+  const { loan, viewerId } = input;
   if (!loan) return [];
-  const pageStart = hasOlderMessages ? messages.at(-1)?.sentAt : undefined;
   return loan.events
-    .filter(({ createdAt }) => !pageStart || createdAt >= pageStart)
+    .filter(({ createdAt }) => isInLoadedRange(input, createdAt))
     .map((event) => ({
       type: "event",
       id: `${event.type}:${event.actorId}:${event.createdAt.getTime()}`,
@@ -80,10 +97,8 @@ function isGroupedWith(message: MessageEntry, next: TimelineEntry | undefined): 
 /** The rows of a chat, oldest first. A message keeps its id from the outbox to the server. */
 export function buildTimeline(input: TimelineInput): TimelineEntry[] {
   const entries = [
-    ...sortBy([...listEvents(input), ...listSentMessages(input)], ["time"]),
-    ...differenceBy(input.unsentMessages, input.messages, ({ id }) => id).map(
-      (message): MessageEntry => ({ ...message, type: "message", isLastInGroup: true }),
-    ),
+    ...sortBy([...listEvents(input), ...listServerMessages(input)], ["time"]),
+    ...listUndeliveredMessages(input),
   ];
 
   return entries.flatMap((entry, index): TimelineEntry[] => {

@@ -15,7 +15,7 @@ describe("buildTimeline", () => {
 
   /** `messages` is oldest first. */
   function buildEntries(messages, overrides = {}) {
-    const defaults = { viewerId: "ana", hasOlderMessages: false, unsentMessages: [], loan: null };
+    const defaults = { viewerId: "ana", hasOlderMessages: false, outboxMessages: [], loan: null };
     return buildTimeline({ ...defaults, messages: [...messages].reverse(), ...overrides });
   }
 
@@ -70,19 +70,41 @@ describe("buildTimeline", () => {
   });
 
   it("lists unsent messages last when the device clock is behind", () => {
-    const unsentMessages = [{ id: "b", text: "b", time: createTime(1, 8), status: "waiting" }];
+    const outboxMessages = [{ id: "b", text: "b", time: createTime(1, 8), status: "waiting" }];
 
-    const entries = buildEntries([createMessage("a", createTime(1, 9))], { unsentMessages });
+    const entries = buildEntries([createMessage("a", createTime(1, 9))], { outboxMessages });
 
     expect(getLabels(entries)).toEqual(["day", "a", "b"]);
   });
 
   it("lists a delivered message once while the outbox still holds it", () => {
-    const unsentMessages = [{ id: "a", text: "a", time: createTime(1, 9), status: "sending" }];
+    const outboxMessages = [{ id: "a", text: "a", time: createTime(1, 9), status: "sending" }];
 
-    const entries = buildEntries([createMessage("a", createTime(1, 9))], { unsentMessages });
+    const entries = buildEntries([createMessage("a", createTime(1, 9))], { outboxMessages });
 
     expect(entries).toMatchObject([{ type: "day" }, { id: "a", status: "sent" }]);
+  });
+
+  it("keeps a sent message until the listener delivers it", () => {
+    const outboxMessages = [{ id: "b", text: "b", time: createTime(1, 10), status: "sent" }];
+
+    const entries = buildEntries([createMessage("a", createTime(1, 9))], {
+      outboxMessages,
+      hasOlderMessages: true,
+    });
+
+    expect(getLabels(entries)).toEqual(["a", "b"]);
+  });
+
+  it("omits a sent message that newer messages have pushed out of the page", () => {
+    const outboxMessages = [{ id: "a", text: "a", time: createTime(1, 8), status: "sent" }];
+
+    const entries = buildEntries([createMessage("b", createTime(1, 9))], {
+      outboxMessages,
+      hasOlderMessages: true,
+    });
+
+    expect(getLabels(entries)).toEqual(["b"]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { NoticeListener } from "../chat/NoticeListener";
 import { GarageScreen } from "../tabs/garage";
 import { HomeScreen } from "../tabs/home";
 import { ProfileScreen } from "../tabs/profile";
@@ -12,14 +13,17 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ header: () => <TabHeader /> }}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Garage" component={GarageScreen} />
-      <Tabs.Screen name="Requests" component={RequestsScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ header: () => <TabHeader /> }}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Garage" component={GarageScreen} />
+        <Tabs.Screen name="Requests" component={RequestsScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Navigator>
+      <NoticeListener />
+    </>
   );
 }

@@ -2,12 +2,14 @@ import { View } from "react-native";
 
 import { Wordmark } from "@/components/art/Wordmark";
 import { IconButton } from "@/components/ui/IconButton";
+import { useUnreadCounts } from "@/hooks/notices/useUnread";
 
 import { HeaderFrame } from "./HeaderFrame";
 import { useAppNavigation } from "./stack";
 
 export function TabHeader() {
   const navigation = useAppNavigation();
+  const { messageCount, noticeCount } = useUnreadCounts();
   return (
     <HeaderFrame className="justify-between pl-4 pr-1.5">
       <Wordmark />
@@ -15,11 +17,13 @@ export function TabHeader() {
         <IconButton
           icon="chatbubble-ellipses-outline"
           label="Messages"
+          unreadCount={messageCount}
           onPress={() => navigation.navigate("Messages")}
         />
         <IconButton
           icon="notifications-outline"
           label="Notifications"
+          unreadCount={noticeCount}
           onPress={() => navigation.navigate("Notifications")}
         />
       </View>

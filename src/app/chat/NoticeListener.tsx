@@ -1,0 +1,11 @@
+import { useBanners } from "@/hooks/notices/useBanners";
+import { usePushRegistration } from "@/hooks/notices/usePushRegistration";
+import { usePushTaps } from "@/hooks/notices/usePushTaps";
+
+/** A component of its own, so that each unread change does not render the tabs again. */
+export function NoticeListener() {
+  useBanners();
+  usePushRegistration();
+  usePushTaps();
+  return null;
+}

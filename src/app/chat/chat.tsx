@@ -1,0 +1,70 @@
+import { useLayoutEffect } from "react";
+
+import { ChatSubjectBar } from "@/components/chat/ChatSubjectBar";
+import { ChatTitle } from "@/components/chat/ChatTitle";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Screen } from "@/components/ui/Screen";
+import { useConversation } from "@/hooks/chat/useConversation";
+
+import type { ScreenProps } from "../navigation/stack";
+import { ChatBody } from "./ChatBody";
+
+export function ChatScreen({ navigation, route }: ScreenProps<"Chat">) {
+  const query = useConversation(route.params);
+  const conversation = query.data;
+  const { otherId, otherName, subject } = conversation ?? {};
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerTitle:
+        otherId && otherName
+          ? () => (
+              <ChatTitle
+                name={otherName}
+                onPress={() => navigation.navigate("Member", { memberId: otherId })}
+              />
+            )
+          : undefined,
+    });
+  }, [navigation, otherId, otherName]);
+
+  if (!conversation) {
+    return (
+      <Screen>
+        {conversation === undefined ? (
+          <QueryFallback query={query} />
+        ) : (
+          <EmptyState
+            illustration="messages"
+            title="This chat isn't available"
+            message="The link may be old, or meant for another neighbor."
+          >
+            <Button
+              label="See your messages"
+              variant="secondary"
+              onPress={() => navigation.replace("Messages")}
+            />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {subject && (
+        <ChatSubjectBar
+          subject={subject}
+          onPress={() =>
+            subject.type === "loan"
+              ? navigation.navigate("RequestDetail", { loanId: subject.loan.id })
+              : navigation.navigate("Sos", { sosId: subject.id })
+          }
+        />
+      )}
+      <ChatBody key={conversation.ref.conversationId} conversation={conversation} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useLinkTo } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+
+import type { Notice } from "@domain/notices/notice";
+
+import { useServices } from "@/context/ServicesContext";
+import { useSession } from "@/context/SessionContext";
+import { usePagedQuery } from "@/hooks/usePagedQuery";
+import { createNoticesQuery, markAllNoticesRead, markNoticeRead } from "@/services/notices/notices";
+import { NetworkError } from "@/utils/networkError";
+import { showErrorToast } from "@/utils/toast";
+
+export function useNotices() {
+  const { uid } = useSession();
+  return usePagedQuery((maxCount) => createNoticesQuery(uid, maxCount));
+}
+
+/** Returns a function that opens a notice's screen and marks the notice as read. */
+export function useOpenNotice() {
+  const { firebase, reportError } = useServices();
+  const { uid } = useSession();
+  const linkTo = useLinkTo();
+  return ({ id, link, isRead }: Pick<Notice, "id" | "link" | "isRead">) => {
+    if (!isRead) markNoticeRead(firebase.db, uid, id).catch(reportError);
+    linkTo(link);
+  };
+}
+
+export function useMarkAllNoticesRead() {
+  const { connectivity, firebase } = useServices();
+  const { uid } = useSession();
+  return useMutation({
+    async mutationFn() {
+      if (!connectivity.isOnline) throw new NetworkError();
+      await markAllNoticesRead(firebase.db, uid);
+    },
+    onError: (error) => showErrorToast(error),
+  });
+}

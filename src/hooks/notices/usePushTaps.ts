@@ -1,0 +1,37 @@
+import { NavigationContainerRefContext, useLinkTo } from "@react-navigation/native";
+import { use, useEffect, useEffectEvent, useState } from "react";
+
+import { createLink } from "@domain/common/links";
+
+import { useSession } from "@/context/SessionContext";
+import { useAdapters } from "@/hooks/useAdapters";
+import type { PushTap } from "@/types/adapters";
+
+import { useOpenNotice } from "./useNotices";
+
+function useIsNavigationReady(): boolean {
+  const container = use(NavigationContainerRefContext);
+  const [isReady, setIsReady] = useState(() => container?.isReady() ?? false);
+  useEffect(() => container?.addListener("ready", () => setIsReady(true)), [container]);
+  return isReady;
+}
+
+/** Opens the screen of each tapped push that was sent to the signed-in member. */
+export function usePushTaps(): void {
+  const { push } = useAdapters();
+  const { uid } = useSession();
+  const linkTo = useLinkTo();
+  const openNotice = useOpenNotice();
+  const isNavigationReady = useIsNavigationReady();
+
+  const handleTap = useEffectEvent(({ link, noticeId, recipientId }: PushTap) => {
+    if (recipientId !== uid) return;
+    // A message's push has no notice to mark as read.
+    if (link.startsWith(createLink("chat"))) linkTo(link);
+    else openNotice({ id: noticeId, link, isRead: false });
+  });
+
+  useEffect(() => {
+    if (isNavigationReady) return push.subscribeToTaps((tap) => handleTap(tap));
+  }, [push, isNavigationReady]);
+}
