@@ -5,6 +5,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useAttentionCounts, usePrefetchHandoffLoans } from "@/hooks/loans/useLoans";
 
 import { QuickActions } from "./QuickActions";
 import type { TabRoutes } from "./stack";
@@ -17,6 +18,9 @@ const TAB_ICONS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const attentionCounts = useAttentionCounts();
+  usePrefetchHandoffLoans();
+
   function renderTab(name: keyof TabRoutes, badgeCount = 0) {
     const isSelected = state.routeNames[state.index] === name;
     const color = isSelected ? "primary-strong" : "muted";
@@ -49,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {renderTab("Home")}
         {renderTab("Garage")}
         <View className="w-16" />
-        {renderTab("Requests")}
+        {renderTab("Requests", attentionCounts.lender + attentionCounts.borrower)}
         {renderTab("Profile")}
       </View>
       <QuickActions />

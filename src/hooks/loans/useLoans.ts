@@ -1,0 +1,83 @@
+import { compact, maxBy } from "es-toolkit";
+import { useMemo } from "react";
+
+import { OPEN_LOAN_STATES, type Loan, type LoanRole, type LoanState } from "@domain/loans/loan";
+import { applyDeadline } from "@domain/loans/stateMachine";
+
+import { useSession } from "@/context/SessionContext";
+import { useLiveQuery } from "@/context/useLiveQuery";
+import {
+  createAttentionLoansQuery,
+  createHandoffLoansQuery,
+  createLoanQuery,
+  createOpenToolLoansQuery,
+  createRoleLoansQuery,
+  findCachedLoanCopies,
+} from "@/services/loans/loanQueries";
+import type { PagedQueryResult, QueryResult } from "@/types/data";
+
+import { useNow } from "../useNow";
+import { usePagedQuery } from "../usePagedQuery";
+
+const CURRENT_STATES: LoanState[] = [...OPEN_LOAN_STATES, "returned"];
+const PAST_STATES: LoanState[] = ["closed", "declined", "cancelled"];
+
+/**
+ * Until the server answers, `data` is the newest cached copy, so a loan that was seen only in a
+ * list opens at once and offline. It is null when the loan is not the member's.
+ */
+export function useLoan(loanId: string): QueryResult<Loan | null> {
+  const { offlineCache } = useSession();
+  const now = useNow();
+  const result = useLiveQuery(createLoanQuery(loanId));
+  const copies = useMemo(() => findCachedLoanCopies(offlineCache, loanId), [offlineCache, loanId]);
+
+  const loan = result.isSynced
+    ? result.data
+    : maxBy(compact([result.data, ...copies]), ({ updatedAt }) => updatedAt.getTime());
+  return loan ? { ...result, status: "ready", data: applyDeadline(loan, now) } : result;
+}
+
+/** The member's loans in `role`. Past loans follow once every current one is loaded. */
+export function useRoleLoans(role: LoanRole): PagedQueryResult<Loan> {
+  const { uid } = useSession();
+  const now = useNow();
+  const current = usePagedQuery((count) => createRoleLoansQuery(uid, role, CURRENT_STATES, count));
+  const past = usePagedQuery((count) => createRoleLoansQuery(uid, role, PAST_STATES, count));
+
+  if (!current.data) return current;
+  if (current.data.length === 0) return past;
+  const pastLoans = current.hasMore ? [] : (past.data ?? []);
+  // The two listeners report a loan's move between them one after the other.
+  const currentLoans = current.data.filter(({ id }) => !pastLoans.some((loan) => loan.id === id));
+  return {
+    ...(current.hasMore ? current : past),
+    status: "ready",
+    data: [...currentLoans.map((loan) => applyDeadline(loan, now)), ...pastLoans],
+  };
+}
+
+/** The member's open requests for, and loans of, another member's tool. */
+export function useOpenLoansForTool(toolId: string): QueryResult<Loan[]> {
+  const { uid } = useSession();
+  const now = useNow();
+  const result = useLiveQuery(createOpenToolLoansQuery(uid, toolId));
+  const data = result.data?.filter((loan) =>
+    OPEN_LOAN_STATES.includes(applyDeadline(loan, now).state),
+  );
+  return { ...result, data };
+}
+
+/** How many loans in each role wait for the member's answer or have unread messages. */
+export function useAttentionCounts(): Record<LoanRole, number> {
+  const { uid } = useSession();
+  return {
+    lender: useLiveQuery(createAttentionLoansQuery(uid, "lender")).data?.length ?? 0,
+    borrower: useLiveQuery(createAttentionLoansQuery(uid, "borrower")).data?.length ?? 0,
+  };
+}
+
+/** Keeps the loans that await a handoff in the offline cache, whichever screens were opened. */
+export function usePrefetchHandoffLoans(): void {
+  useLiveQuery(createHandoffLoansQuery(useSession().uid));
+}

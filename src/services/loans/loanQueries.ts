@@ -1,0 +1,98 @@
+import {
+  and,
+  collection,
+  or,
+  orderBy,
+  query,
+  where,
+  type QueryFilterConstraint,
+} from "firebase/firestore";
+import { z } from "zod";
+
+import { getLoanPath } from "@domain/common/paths";
+import {
+  loanSchema,
+  OPEN_LOAN_STATES,
+  type Loan,
+  type LoanRole,
+  type LoanState,
+} from "@domain/loans/loan";
+import { reviewSchema } from "@domain/loans/review";
+
+import { createCollectionQuery, createDocumentQuery } from "../core/dataQuery";
+import type { OfflineCache } from "../core/offlineCache";
+
+const LIST_KEY_PREFIX = "loanLists/";
+/** A badge shows any larger count as "9+". */
+const SHORT_LIST_MAX_COUNT = 10;
+
+/** Most recently changed first. */
+function createLoanListQuery(key: string, maxCount: number, filters: QueryFilterConstraint[]) {
+  return createCollectionQuery({
+    key: LIST_KEY_PREFIX + key,
+    schema: loanSchema,
+    maxCount,
+    buildQuery: (db) =>
+      query(collection(db, "loans"), and(...filters), orderBy("updatedAt", "desc")),
+  });
+}
+
+export function createLoanQuery(loanId: string) {
+  return createDocumentQuery(getLoanPath(loanId), loanSchema);
+}
+
+export function createRoleLoansQuery(
+  uid: string,
+  role: LoanRole,
+  states: LoanState[],
+  maxCount: number,
+) {
+  return createLoanListQuery(`${role}/${states.join()}`, maxCount, [
+    where(`${role}Id`, "==", uid),
+    where("state", "in", states),
+  ]);
+}
+
+/** The loans in which `uid` owes an answer or has unread messages. */
+export function createAttentionLoansQuery(uid: string, role: LoanRole) {
+  return createLoanListQuery(`${role}/attention`, SHORT_LIST_MAX_COUNT, [
+    where(`${role}Id`, "==", uid),
+    or(where("awaitedIds", "array-contains", uid), where("unreadBy", "array-contains", uid)),
+  ]);
+}
+
+/** The loans whose next step is a handoff. */
+export function createHandoffLoansQuery(uid: string) {
+  return createLoanListQuery("handoffs", SHORT_LIST_MAX_COUNT, [
+    where("participantIds", "array-contains", uid),
+    where("state", "in", ["approved", "active"]),
+  ]);
+}
+
+export function createOpenToolLoansQuery(borrowerId: string, toolId: string) {
+  return createLoanListQuery(`tool/${toolId}`, SHORT_LIST_MAX_COUNT, [
+    where("borrowerId", "==", borrowerId),
+    where("toolId", "==", toolId),
+    where("state", "in", OPEN_LOAN_STATES),
+  ]);
+}
+
+export function createReviewsQuery(subjectId: string, maxCount: number) {
+  return createCollectionQuery({
+    key: `reviews/${subjectId}`,
+    schema: reviewSchema,
+    maxCount,
+    buildQuery: (db) =>
+      query(
+        collection(db, "reviews"),
+        where("subjectId", "==", subjectId),
+        orderBy("createdAt", "desc"),
+      ),
+  });
+}
+
+/** The copies of one loan that the cached lists hold. */
+export function findCachedLoanCopies(offlineCache: OfflineCache, loanId: string): Loan[] {
+  const lists = offlineCache.readAll(LIST_KEY_PREFIX, z.array(loanSchema));
+  return lists.flat().filter(({ id }) => id === loanId);
+}
