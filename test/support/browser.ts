@@ -22,6 +22,8 @@ export async function setOffline(page, isOffline) {
   const appOrigin = new URL(page.url()).origin;
   allowConsoleError(page, OFFLINE_LOG);
   if (isOffline) {
+    // Chromium treats a page that a route fulfilled as public, and asks before it calls loopback.
+    await context.grantPermissions(["local-network-access"]);
     await context.route(`${appOrigin}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
