@@ -42,9 +42,9 @@ export function getSearchFields(name: string): { nameTokens: string[]; searchKey
   };
 }
 
-/** The keys that are all in the `searchKeys` of any tool that matches every one of `terms`. */
+/** Keys that any tool matching all of `terms` has. One or two terms give a single key. */
 export function getTermKeys(terms: string[]): string[] {
   if (terms.length === 1) return terms.flatMap((term) => getPrefixes(term).slice(-1));
   const prefixes = terms.flatMap((term) => getPrefixes(term, PAIR_PREFIX_LENGTHS).slice(-1));
-  return getPairs(prefixes).map(getPairKey);
+  return uniq(getPairs(prefixes).map(getPairKey));
 }

@@ -7,7 +7,7 @@ import { isNumeric, splitWords } from "./words";
 
 /** Each reading is one disjunction of a Firestore query, which allows 100 clauses in all. */
 const READING_MAX_COUNT = 6;
-const KEY_SET_MAX_COUNT = 6;
+const KEYED_TERM_MAX_COUNT = 4;
 
 /** Drops each term that is a prefix of another, and sorts the rest longest first. */
 function reduceTerms(terms: string[]): string[] {
@@ -43,13 +43,13 @@ export function matchesSearch(text: string, toolName: string): boolean {
 }
 
 /**
- * Alternative `array-contains-any` filters on `searchKeys`. Each one selects every tool that
- * matches `text`, and possibly others. One or two words give one set; unsearchable text gives none.
+ * For each reading of `text`, keys that every tool matching that reading has in `searchKeys`.
+ * One key from each list makes an `array-contains-any` filter that misses no match.
  */
-export function getSearchKeySets(text: string): string[][] {
-  const keysByReading = getReadings(text).map(getTermKeys);
-  const keySetCount = Math.max(0, ...keysByReading.map((keys) => keys.length));
-  return range(Math.min(keySetCount, KEY_SET_MAX_COUNT)).map((index) =>
-    uniq(keysByReading.flatMap((keys) => keys[index % keys.length] ?? [])),
-  );
+export function getKeysByReading(text: string): string[][] {
+  return getReadings(text).map((terms, index) => {
+    // A pair key holds too short a prefix to tell a joined term from its first word.
+    const singleKeys = index > 0 ? terms.slice(0, 2).flatMap((term) => getTermKeys([term])) : [];
+    return uniq([...getTermKeys(terms.slice(0, KEYED_TERM_MAX_COUNT)), ...singleKeys]);
+  });
 }

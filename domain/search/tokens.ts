@@ -5,11 +5,13 @@ import { getWordForms, isNumeric, splitWords } from "./words";
 
 const COMPOUND_PART_MIN_LENGTH = 3;
 
-/** For each catalog entry, the words of its name and of each alias. */
-const SYNONYM_GROUPS = TOOL_CATALOG.map(({ name, aliases }) => [name, ...aliases].map(splitWords));
+/** For each catalog entry, its name and its aliases. */
+const SYNONYM_GROUPS = TOOL_CATALOG.map(({ name, aliases }) =>
+  [name, ...aliases].map(splitWords).map((words) => ({ words, joinedWords: words.join("") })),
+);
 
 /** The last word of each catalog phrase: saw, hammer, ladder. */
-const HEAD_NOUNS = uniq(SYNONYM_GROUPS.flat().flatMap((words) => words.slice(-1)));
+const HEAD_NOUNS = uniq(SYNONYM_GROUPS.flat().flatMap(({ words }) => words.slice(-1)));
 
 /** The parts of a compound that ends in a head noun (chain, saw) or of a fraction (3, 8). */
 function splitCompound(word: string): string[] {
@@ -32,8 +34,11 @@ function getSpellings(words: string[]): string[] {
 /** The tokens that a search term may be a prefix of: the spellings of `name` and its synonyms. */
 export function getMatchTokens(name: string): string[] {
   const spellings = new Set(getSpellings(splitWords(name)));
-  const isInName = (words: string[]) =>
-    words.every((word) => spellings.has(word)) || spellings.has(words.join(""));
-  const synonyms = SYNONYM_GROUPS.filter((group) => group.some(isInName)).flat();
-  return uniq([...spellings, ...synonyms.flatMap(getSpellings)]);
+  const synonyms = SYNONYM_GROUPS.filter((group) =>
+    group.some(
+      ({ words, joinedWords }) =>
+        spellings.has(joinedWords) || words.every((word) => spellings.has(word)),
+    ),
+  ).flat();
+  return uniq([...spellings, ...synonyms.flatMap(({ words }) => getSpellings(words))]);
 }

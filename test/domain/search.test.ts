@@ -2,17 +2,14 @@ import fc from "fast-check";
 
 import { LIMITS } from "@domain/limits";
 import { getSearchFields } from "@domain/search/keys";
-import { getSearchKeySets, isSearchable, matchesSearch } from "@domain/search/query";
+import { getKeysByReading, isSearchable, matchesSearch } from "@domain/search/query";
 import { suggestSpelling } from "@domain/search/spelling";
 import { getMatchTokens } from "@domain/search/tokens";
 import { TOOL_CATALOG } from "@domain/tools/catalog";
 
-function isSelectedByEveryKeySet(text, name) {
+function isSelectedByKeys(text, name) {
   const { searchKeys } = getSearchFields(name);
-  const keySets = getSearchKeySets(text);
-  return (
-    keySets.length > 0 && keySets.every((keys) => keys.some((key) => searchKeys.includes(key)))
-  );
+  return getKeysByReading(text).some((keys) => keys.every((key) => searchKeys.includes(key)));
 }
 
 describe("matchesSearch", () => {
@@ -47,7 +44,7 @@ describe("matchesSearch", () => {
     ["miter saw", "Chop Saw"],
   ])("%j finds %j", (text, name) => {
     expect(matchesSearch(text, name)).toBe(true);
-    expect(isSelectedByEveryKeySet(text, name)).toBe(true);
+    expect(isSelectedByKeys(text, name)).toBe(true);
   });
 
   test.each([
@@ -101,14 +98,14 @@ describe("search keys", () => {
           )
           .join(" ");
         fc.pre(matchesSearch(text, name));
-        expect(isSelectedByEveryKeySet(text, name)).toBe(true);
+        expect(isSelectedByKeys(text, name)).toBe(true);
       }),
       { numRuns: 500 },
     );
   });
 
   test("tell corded from cordless without reading the tool", () => {
-    expect(isSelectedByEveryKeySet("corded drill", "Cordless Drill")).toBe(false);
+    expect(isSelectedByKeys("corded drill", "Cordless Drill")).toBe(false);
   });
 
   test.each([

@@ -1,0 +1,63 @@
+/** A radius, with the number of tools in its bounding box. */
+export interface Extent {
+  radiusKm: number;
+  count: number;
+}
+
+interface ExtentRequest {
+  /** The number of tools that the circle should hold. */
+  circleCount: number;
+  /** The extent to grow from, if any. */
+  previous: Extent | undefined;
+  initialRadiusKm: number;
+  maxRadiusKm: number;
+  measureExtent: (radiusKm: number, maxCount: number) => Promise<Extent>;
+}
+
+/** Firestore bills one read for each 1,000 entries that a count covers. */
+const COUNT_BATCH_SIZE = 1000;
+const MAX_PROBE_COUNT = 5;
+const BOX_TO_CIRCLE_AREA = 4 / Math.PI;
+const SPARE_COUNT = 4;
+/** Guarantees progress, whatever the counts are. */
+const MIN_GROWTH_FACTOR = 1.1;
+/** The growth of a radius whose count gives no density to extrapolate from. */
+const JUMP_FACTOR = 8;
+
+/**
+ * Uses counts to find a radius whose circle probably holds a little over `circleCount` tools.
+ * The choice affects only the cost of a search, never its result.
+ */
+export async function chooseExtent(request: ExtentRequest): Promise<Extent> {
+  const { circleCount, previous, initialRadiusKm, maxRadiusKm, measureExtent } = request;
+  const minCount = Math.max(circleCount * BOX_TO_CIRCLE_AREA, previous?.count ?? 0) + SPARE_COUNT;
+  const maxCount = Math.ceil(minCount * 1.25 + 25);
+  const targetCount = (minCount + maxCount) / 2;
+  const minRadiusKm = (previous?.radiusKm ?? 0) * MIN_GROWTH_FACTOR;
+
+  const extrapolateRadius = ({ radiusKm, count }: Extent, smallerCount: number) =>
+    radiusKm * (count > smallerCount ? Math.sqrt(targetCount / count) : JUMP_FACTOR);
+  const probeRadius = async (radiusKm: number, upperRadiusKm: number) => {
+    const allowedRadiusKm = Math.max(radiusKm, minRadiusKm);
+    if (allowedRadiusKm >= upperRadiusKm) return undefined;
+    const batchCount = Math.floor(maxCount / COUNT_BATCH_SIZE) + 1;
+    return measureExtent(allowedRadiusKm, batchCount * COUNT_BATCH_SIZE);
+  };
+
+  let lower = previous ?? { radiusKm: 0, count: 0 };
+  let [upper, probe] = await Promise.all([
+    measureExtent(maxRadiusKm, maxCount + 1),
+    probeRadius(previous ? extrapolateRadius(previous, 0) : initialRadiusKm, maxRadiusKm),
+  ]);
+  for (let probeCount = 1; probe; probeCount += 1) {
+    const guessKm = extrapolateRadius(probe, lower.count);
+    if (probe.count < minCount) lower = probe;
+    else upper = probe;
+    if (upper.count <= maxCount || probeCount === MAX_PROBE_COUNT) break;
+    const isInBracket = guessKm > lower.radiusKm && guessKm < upper.radiusKm;
+    const radiusKm = isInBracket ? guessKm : Math.sqrt(lower.radiusKm * upper.radiusKm);
+    probe = await probeRadius(radiusKm, upper.radiusKm);
+  }
+  const isLowerEnough = lower !== previous && lower.count >= circleCount;
+  return upper.count > maxCount && isLowerEnough ? lower : upper;
+}

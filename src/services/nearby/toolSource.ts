@@ -1,0 +1,19 @@
+import type { Tool } from "@domain/tools/tool";
+
+import type { Box } from "./boxes";
+
+/** The tools in `box`, ordered by latitude, longitude and id. */
+export interface Region {
+  box: Box;
+  /** An exclusive cursor. Without an id, it skips every tool on that point. */
+  after?: [lat: number, lng: number] | [lat: number, lng: number, id: string];
+}
+
+/** The two queries that a nearest-first search makes, over tools that pass fixed filters. */
+export interface ToolSource {
+  /** Whether `read` keeps reporting changes after it resolves. */
+  isLive: boolean;
+  count(box: Box, maxCount: number): Promise<number>;
+  /** Passes the first `maxCount` tools of `region` to `onTools`, then resolves. */
+  read(region: Region, maxCount: number, onTools: (tools: Tool[]) => void): Promise<void>;
+}
