@@ -16,9 +16,9 @@ export function formatZipArea({ city, state, zip }: Omit<ZipArea, keyof GeoPoint
   return `${city}, ${state} ${zip}`;
 }
 
-/** Returns the user-facing reason why `pin` cannot be a home in `area`, or null if it can. */
-export function getHomePinError(area: ZipArea, pin: GeoPoint): string | null {
-  if (getDistanceKm(area, pin) <= LIMITS.homePinMaxDistanceKm) return null;
+/** Returns the user-facing reason why `pin` cannot be a home in `area`, if any. */
+export function getHomePinError(area: ZipArea, pin: GeoPoint): string | undefined {
+  if (getDistanceKm(area, pin) <= LIMITS.homePinMaxDistanceKm) return undefined;
   return `That spot is too far from ${formatZipArea(area)}. Move the pin or check the zip code.`;
 }
 

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useAuthState } from "@/hooks/useCurrentMember";
 
 import { accountScreens } from "../account/routes";
-import { getAuthScreens, legalScreens } from "../auth/routes";
+import { authScreensByStatus, legalScreens } from "../auth/routes";
 import { chatScreens } from "../chat/routes";
 import { discoveryScreens } from "../discovery/routes";
 import { loanScreens } from "../loans/routes";
@@ -50,7 +50,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme} linking={linking}>
       <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
-        {status === "active" ? memberScreens : getAuthScreens(status)}
+        {status === "active" ? memberScreens : authScreensByStatus[status]}
         <Stack.Group navigationKey={status}>{legalScreens}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,7 +4,6 @@ import { FORMER_MEMBER_NAME } from "@domain/members/member";
 const PUBLIC_POINT_RANGE = `${LIMITS.publicPointMinDistanceKm * 1000} to ${LIMITS.publicPointMaxDistanceKm * 1000} meters`;
 
 export const PRIVACY_POLICY = {
-  title: "Privacy Policy",
   effectiveDate: "2027-01-08",
   summary:
     "Other members never see your email, home address or home pin. We show no ads, and we don't sell your data.",

@@ -1,7 +1,6 @@
 import { LIMITS } from "@domain/limits";
 
 export const TERMS = {
-  title: "Terms of Use",
   effectiveDate: "2027-01-08",
   summary:
     "Lending is free. Take care of what you borrow, bring it back on time, and be a good neighbor.",

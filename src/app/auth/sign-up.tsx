@@ -1,0 +1,62 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { PromptLink } from "@/components/account/PromptLink";
+import { useSignOut } from "@/hooks/account/useSignOut";
+import { useSignUp } from "@/hooks/account/useSignUp";
+import { useAuthState } from "@/hooks/useCurrentMember";
+
+import type { ScreenProps } from "../navigation/stack";
+import { SignUpAccountStep } from "./SignUpAccountStep";
+import { SignUpProfileStep } from "./SignUpProfileStep";
+
+function SignOutLink() {
+  const signOut = useSignOut();
+  return (
+    <PromptLink
+      prompt="Not you?"
+      label="Sign out"
+      isLoading={signOut.isPending}
+      onPress={signOut.mutate}
+    />
+  );
+}
+
+export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
+  const signUp = useSignUp();
+  const { step, setStep, isResuming } = signUp;
+  const { setValue } = signUp.profileForm;
+  const inviteCode = route.params?.inviteCode;
+
+  useEffect(() => {
+    if (inviteCode) setValue("inviteCode", inviteCode);
+  }, [inviteCode, setValue]);
+
+  // The route outlives a sign-out, and must not show the previous user's draft.
+  const hasSignedOut = useAuthState().status === "signedOut" && isResuming;
+  useEffect(() => {
+    if (hasSignedOut) navigation.reset({ routes: [{ name: "Welcome" }] });
+  }, [hasSignedOut, navigation]);
+
+  usePreventRemove(step === "account", ({ data: { action } }) => {
+    const isBackAction = action.type === "GO_BACK" || action.type === "POP";
+    if (isBackAction) setStep("profile");
+    else navigation.dispatch(action);
+  });
+
+  if (hasSignedOut) return null;
+  const Step = step === "profile" ? SignUpProfileStep : SignUpAccountStep;
+  return (
+    <Step signUp={signUp}>
+      {isResuming ? (
+        <SignOutLink />
+      ) : (
+        <PromptLink
+          prompt="Already a member?"
+          label="Sign in"
+          onPress={() => navigation.navigate("SignIn", undefined, { pop: true })}
+        />
+      )}
+    </Step>
+  );
+}
