@@ -83,9 +83,12 @@ service cloud.firestore {
     }
 
     match /tools/{toolId} {
-      allow get: if isActiveMember() && resource == null;
-      allow read: if isActiveMember()
-        && (resource.data.isListed == true || isCaller(resource.data.ownerId));
+      function isVisible() {
+        return resource.data.isListed == true || isCaller(resource.data.ownerId);
+      }
+
+      allow get: if isActiveMember() && (resource == null || isVisible());
+      allow list: if isActiveMember() && isVisible() && request.query.limit <= 5000;
     }
 
     match /pickupDirections/{toolId} {
