@@ -8,5 +8,5 @@ export const PLACEHOLDER_SETTINGS = {
   EXPO_PUBLIC_SUPPORT_EMAIL: "support@placeholder.invalid",
   GOOGLE_MAPS_ANDROID_API_KEY: "placeholder-android-maps-key",
   GOOGLE_MAPS_IOS_API_KEY: "placeholder-ios-maps-key",
-  GOOGLE_SERVICES_JSON: "./google-services.json",
+  GOOGLE_SERVICES_JSON: "./scripts/native/placeholderGoogleServices.json",
 };

@@ -1,7 +1,7 @@
-import Toast from "react-native-toast-message";
 import { captureRef } from "react-native-view-shot";
 
 import type { Sharing } from "@/types/adapters";
+import { showToast } from "@/utils/toast";
 
 function downloadFile(fileName: string, dataUrl: string): void {
   Object.assign(document.createElement("a"), { href: dataUrl, download: fileName }).click();
@@ -11,7 +11,7 @@ function downloadFile(fileName: string, dataUrl: string): void {
 export const sharing: Sharing = {
   async shareText(message) {
     await navigator.clipboard.writeText(message);
-    Toast.show({ type: "success", text1: "Copied. Paste it into a message." });
+    showToast("Copied. Paste it into a message.");
   },
 
   async shareViewAsImage(viewRef) {

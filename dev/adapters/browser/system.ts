@@ -1,10 +1,9 @@
-import Toast from "react-native-toast-message";
-
 import type { SystemSettings, UncaughtErrors } from "@/types/adapters";
+import { showToast } from "@/utils/toast";
 
 export const systemSettings: SystemSettings = {
   open() {
-    Toast.show({ type: "info", text1: "Change this site's permissions from the address bar." });
+    showToast("Change this site's permissions from the address bar.", { tone: "info" });
     return Promise.resolve();
   },
 };
