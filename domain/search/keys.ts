@@ -28,17 +28,21 @@ function getPairKey([first, second]: [string, string]): string {
   return [first, second].sort().join(" ");
 }
 
+/** The keys of single words that a tool called `name` has. */
+export function getPrefixKeys(name: string): string[] {
+  return uniq(getMatchTokens(name).flatMap((token) => getPrefixes(token)));
+}
+
 /**
  * The search fields of a tool document. A Firestore query takes one array filter, so `searchKeys`
  * holds a key for each pair of token prefixes as well as for each single prefix.
  */
 export function getSearchFields(name: string): { nameTokens: string[]; searchKeys: string[] } {
   const tokens = getMatchTokens(name);
-  const prefixes = tokens.flatMap((token) => getPrefixes(token));
   const pairPrefixes = uniq(tokens.flatMap((token) => getPrefixes(token, PAIR_PREFIX_LENGTHS)));
   return {
     nameTokens: uniq(splitWords(name)),
-    searchKeys: uniq([...prefixes, ...getPairs(pairPrefixes).map(getPairKey)]),
+    searchKeys: uniq([...getPrefixKeys(name), ...getPairs(pairPrefixes).map(getPairKey)]),
   };
 }
 

@@ -53,3 +53,8 @@ export function getKeysByReading(text: string): string[][] {
     return uniq([...getTermKeys(terms.slice(0, KEYED_TERM_MAX_COUNT)), ...singleKeys]);
   });
 }
+
+/** Keys of which any tool that matches `text` has at least one in `getPrefixKeys`. */
+export function getLongestTermKeys(text: string): string[] {
+  return uniq(getReadings(text).flatMap((terms) => getTermKeys(terms.slice(0, 1))));
+}

@@ -11,7 +11,7 @@ import {
   getPointBox,
   splitBox,
   subtractBox,
-} from "./boxes";
+} from "@domain/search/boxes";
 import { chooseExtent, type Extent } from "./chooseExtent";
 import type { Region, ToolSource } from "./toolSource";
 

@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM, type GeoPoint } from "@domain/common/geo";
 import { LIMITS } from "@domain/limits";
 import { getKeysByReading, matchesSearch } from "@domain/search/query";
 
-import { getBoundingBox } from "./boxes";
+import { getBoundingBox } from "@domain/search/boxes";
 import type { ToolFilters } from "./firestoreToolSource";
 import { NearestToolFinder, type NearestTools } from "./nearestToolFinder";
 import type { ToolSource } from "./toolSource";

@@ -1,6 +1,6 @@
 import type { Tool } from "@domain/tools/tool";
 
-import type { Box } from "./boxes";
+import type { Box } from "@domain/search/boxes";
 
 /** The tools in `box`, ordered by latitude, longitude and id. */
 export interface Region {

@@ -1,11 +1,6 @@
 import { clamp, range } from "es-toolkit";
 
-import {
-  EARTH_RADIUS_KM,
-  type GeoPoint,
-  getDistanceKm,
-  RADIANS_PER_DEGREE,
-} from "@domain/common/geo";
+import { EARTH_RADIUS_KM, type GeoPoint, getDistanceKm, RADIANS_PER_DEGREE } from "../common/geo";
 
 /** Inclusive latitude and longitude ranges, in degrees. A box never wraps the antimeridian. */
 export interface Box {

@@ -1,0 +1,110 @@
+import { chunk, uniqBy } from "es-toolkit";
+import { z } from "zod";
+
+import { findSavedSearch, getSavedSearchesPath, savedSearchSchema } from "@domain/alerts/saved";
+import { DomainError } from "@domain/common/errors";
+import { geoPointSchema, getDistanceKm } from "@domain/common/geo";
+import { LIMITS } from "@domain/limits";
+import { getHomePoint, type Account } from "@domain/members/account";
+import { getBoundingBox } from "@domain/search/boxes";
+import { getPrefixKeys } from "@domain/search/keys";
+import { getLongestTermKeys, matchesSearch } from "@domain/search/query";
+import { getPickupPoint, type Tool } from "@domain/tools/tool";
+
+import { parseDocument } from "../core/documents";
+import type { Job } from "../core/jobs";
+import type { Server } from "../core/server";
+import type { CommandHandler } from "../core/serverModule";
+import { runTransaction, type TransactionContext } from "../core/transaction";
+import { readAccount } from "../members/readAccount";
+import { createAlert, getRecipientId, readListedTool } from "./createAlert";
+
+/** Each key repeats the query's filters and sort orders, of which Firestore allows 100. */
+const KEYS_PER_QUERY = 9;
+/** Searches beyond this many stay saved for the next listing. */
+const CANDIDATES_PER_QUERY = 100;
+
+const storedSearchSchema = savedSearchSchema.extend({ center: geoPointSchema });
+
+export function getSearchAreaFields(account: Account, radiusKm: number) {
+  const center = getHomePoint(account);
+  return { center, radiusKm, ...getBoundingBox(center, radiusKm) };
+}
+
+export function readSavedSearches({ db, transaction }: TransactionContext, uid: string) {
+  const query = db.collection(getSavedSearchesPath(uid));
+  return transaction.list(query, savedSearchSchema, LIMITS.savedSearchMaxCount);
+}
+
+export const addSavedSearch: CommandHandler<"addSavedSearch"> = async (context, input) => {
+  const { db, transaction, member, now } = context;
+  const [account, searches] = await Promise.all([
+    readAccount(context, member.id),
+    readSavedSearches(context, member.id),
+  ]);
+  const existingSearch = findSavedSearch(searches, input.text);
+  if (!existingSearch && searches.length >= LIMITS.savedSearchMaxCount) {
+    const message = `You can save up to ${LIMITS.savedSearchMaxCount} searches. Remove one in your Garage first.`;
+    throw new DomainError("resource-exhausted", message);
+  }
+
+  const path = getSavedSearchesPath(member.id);
+  transaction.set(`${path}/${existingSearch?.id ?? db.collection(path).doc().id}`, {
+    memberId: member.id,
+    text: input.text,
+    keys: getLongestTermKeys(input.text),
+    ...getSearchAreaFields(account, input.radiusKm),
+    createdAt: now,
+  });
+  return {};
+};
+
+/** Reads only the searches that share a word with `tool` and whose box holds its pickup point. */
+async function findMatchingSearches({ db }: Server, tool: Tool) {
+  const results = await Promise.all(
+    chunk(getPrefixKeys(tool.name), KEYS_PER_QUERY).map((keys) =>
+      db
+        .collectionGroup("savedSearches")
+        .where("keys", "array-contains-any", keys)
+        .where("east", ">=", tool.pickupLng)
+        .where("north", ">=", tool.pickupLat)
+        .where("south", "<=", tool.pickupLat)
+        .where("west", "<=", tool.pickupLng)
+        .limit(CANDIDATES_PER_QUERY)
+        .get(),
+    ),
+  );
+  const candidates = results.flatMap(({ docs }) => docs);
+  return uniqBy(candidates, ({ ref }) => ref.path).filter((snapshot) => {
+    const { text, center, radiusKm } = parseDocument(snapshot, storedSearchSchema);
+    return (
+      getRecipientId(snapshot) !== tool.ownerId &&
+      getDistanceKm(center, getPickupPoint(tool)) <= radiusKm &&
+      matchesSearch(text, tool.name)
+    );
+  });
+}
+
+/** Notifies the members whose saved search a newly listed, renamed or moved tool matches. */
+export const listingAlertsJob: Job<{ toolId: string }> = {
+  type: "listingAlerts",
+  payloadSchema: z.object({ toolId: z.string() }),
+  async run(server, { toolId }) {
+    const tool = await readListedTool(server, toolId);
+    if (!tool) return;
+    const snapshots = await findMatchingSearches(server, tool);
+    await Promise.all(
+      snapshots.map((snapshot) =>
+        runTransaction(server, async (context) => {
+          const search = await context.transaction.get(snapshot.ref.path, savedSearchSchema);
+          if (!search) return;
+          const isCreated = await createAlert(context, getRecipientId(snapshot), tool, {
+            title: `New match for “${search.text}”`,
+            body: `${tool.ownerName} listed ${tool.name} near you.`,
+          });
+          if (isCreated) context.transaction.delete(snapshot.ref.path);
+        }),
+      ),
+    );
+  },
+};
