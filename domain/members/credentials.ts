@@ -12,7 +12,7 @@ const emailSchema = z
   .max(LIMITS.emailMaxLength, INVALID_EMAIL_MESSAGE)
   .pipe(z.email(INVALID_EMAIL_MESSAGE));
 
-export const currentPasswordSchema = z.string().min(1, "Enter your password.");
+const currentPasswordSchema = z.string().min(1, "Enter your password.");
 
 const newPasswordSchema = z
   .string("Choose a password.")

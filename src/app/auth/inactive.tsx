@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { RowGroup } from "@/components/account/RowGroup";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconCircle } from "@/components/ui/IconCircle";
@@ -14,15 +13,10 @@ import type { ScreenProps } from "../navigation/stack";
 /** For a suspended member, or one who deleted their account on another phone. */
 export function InactiveScreen({ navigation }: ScreenProps<"Inactive">) {
   const authState = useAuthState();
-  const signOut = useSignOut();
+  const { signOut, isSigningOut } = useSignOut();
   const isDeleted = authState.status === "inactive" && authState.member.status === "deleted";
   const footer = (
-    <Button
-      label="Sign out"
-      variant="outline"
-      isLoading={signOut.isPending}
-      onPress={signOut.mutate}
-    />
+    <Button label="Sign out" variant="outline" isLoading={isSigningOut} onPress={signOut} />
   );
 
   if (isDeleted) {
@@ -44,14 +38,19 @@ export function InactiveScreen({ navigation }: ScreenProps<"Inactive">) {
         title="Your account is suspended"
         message="You can't lend, borrow or send messages for now. If this is a mistake, or a tool needs to be returned, write to us."
       />
-      <View>
+      <RowGroup>
         <SupportRow />
         <ListRow
           title="Terms of Use"
           leading={<IconCircle icon="document-text-outline" />}
           onPress={() => navigation.navigate("Terms")}
         />
-      </View>
+        <ListRow
+          title="Delete account"
+          leading={<IconCircle icon="trash-outline" tone="danger" />}
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { Wordmark } from "@/components/art/Wordmark";
 
+import { deleteAccountScreen } from "../account/routes";
 import { Stack } from "../navigation/stack";
 import { InactiveScreen } from "./inactive";
 import { LegalScreen } from "./legal";
@@ -41,6 +42,7 @@ export const authScreensByStatus = {
   inactive: (
     <Stack.Group>
       <Stack.Screen name="Inactive" component={InactiveScreen} options={WORDMARK_HEADER} />
+      {deleteAccountScreen}
     </Stack.Group>
   ),
 };

@@ -11,14 +11,9 @@ import { SignUpAccountStep } from "./SignUpAccountStep";
 import { SignUpProfileStep } from "./SignUpProfileStep";
 
 function SignOutLink() {
-  const signOut = useSignOut();
+  const { signOut, isSigningOut } = useSignOut();
   return (
-    <PromptLink
-      prompt="Not you?"
-      label="Sign out"
-      isLoading={signOut.isPending}
-      onPress={signOut.mutate}
-    />
+    <PromptLink prompt="Not you?" label="Sign out" isLoading={isSigningOut} onPress={signOut} />
   );
 }
 

@@ -11,11 +11,10 @@ export function useHomeLocation(initialArea: ZipArea | null, initialPin: GeoPoin
   const [area, setArea] = useState(initialArea);
   const [pin, setPin] = useState(initialPin);
 
-  async function locateAddress(homeAddress: string): Promise<ZipArea> {
+  async function locateAddress(homeAddress: string) {
     const nextArea = await fetchArea({ homeAddress });
     if (area && area.zip !== nextArea.zip) setPin(null);
     setArea(nextArea);
-    return nextArea;
   }
 
   return { area, pin, setPin, locateAddress };

@@ -5,13 +5,18 @@ import { useSession } from "@/context/SessionContext";
 import { endSession } from "@/services/core/session";
 import { showErrorToast } from "@/utils/toast";
 
+import { useUnregisterPush } from "../notices/usePushRegistration";
+
 export function useSignOut() {
   const services = useServices();
   const session = useSession();
-  return useMutation({
+  const unregisterPush = useUnregisterPush();
+  const { mutate, isPending } = useMutation({
     async mutationFn() {
+      await unregisterPush();
       await endSession(services, session);
     },
     onError: showErrorToast,
   });
+  return { signOut: () => mutate(), isSigningOut: isPending };
 }
