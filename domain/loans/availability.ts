@@ -12,6 +12,7 @@ import { LIMITS } from "../limits";
 import type { Booking, Tool } from "../tools/tool";
 
 export const DATES_UNAVAILABLE_MESSAGE = "Not available for these dates";
+export const TOOL_UNAVAILABLE_MESSAGE = "This tool is no longer available to borrow.";
 
 export type ToolCalendar = Pick<Tool, "bookings" | "blockedRanges" | "timeZone">;
 
@@ -26,6 +27,13 @@ export function getEffectiveBookings(calendar: ToolCalendar, now: Date): Booking
     .map((booking) =>
       booking.isActive && booking.endDate < today ? { ...booking, endDate: today } : booking,
     );
+}
+
+export function omitBooking(calendar: ToolCalendar, loanId: string): ToolCalendar {
+  return {
+    ...calendar,
+    bookings: calendar.bookings.filter((booking) => booking.loanId !== loanId),
+  };
 }
 
 /** The booked and blocked ranges, by start date. They may overlap each other. */

@@ -9,7 +9,7 @@ import { createPublicTextSchema } from "../safety/publicText";
 import { handoffStageSchema } from "./loan";
 
 export const LOAN_TOO_LONG_MESSAGE = `A loan can last at most ${LIMITS.loanMaxDays} days.`;
-export const PROBLEM_NOTE_REQUIRED_MESSAGE = "Say what the problem is.";
+const PROBLEM_NOTE_REQUIRED_MESSAGE = "Say what the problem is.";
 const STARS_MESSAGE = "Choose 1 to 5 stars.";
 
 const loanInputSchema = z.object({ loanId: idSchema });
@@ -19,11 +19,23 @@ const reasonInputSchema = loanInputSchema.extend({
 });
 
 const noteOptions = { maxLength: LIMITS.handoffNoteMaxLength, isMultiline: true };
-const handoffPhotoUrlsSchema = createPhotoUrlsSchema(LIMITS.handoffPhotoMaxCount);
+export const handoffPhotoUrlsSchema = createPhotoUrlsSchema(LIMITS.handoffPhotoMaxCount);
 const missingPartsSchema = z
   .array(z.string().max(LIMITS.toolPartMaxLength))
   .max(LIMITS.toolPartMaxCount)
   .default([]);
+
+/** What a member fills in at a handoff, besides the photos. */
+export const handoffFormSchema = z
+  .object({
+    note: createTextSchema(noteOptions).default(""),
+    missingParts: missingPartsSchema,
+    hasProblem: z.boolean().default(false),
+  })
+  .refine(({ hasProblem, note }) => !hasProblem || note !== "", {
+    path: ["note"],
+    error: PROBLEM_NOTE_REQUIRED_MESSAGE,
+  });
 
 const handoffInputSchema = loanInputSchema.extend({
   stage: handoffStageSchema,
@@ -72,16 +84,7 @@ export const loanCommands = {
     result: emptyResultSchema,
   },
   recordHandoff: {
-    input: handoffInputSchema
-      .extend({
-        note: createTextSchema(noteOptions).default(""),
-        missingParts: missingPartsSchema,
-        hasProblem: z.boolean().default(false),
-      })
-      .refine(({ hasProblem, note }) => !hasProblem || note !== "", {
-        path: ["note"],
-        error: PROBLEM_NOTE_REQUIRED_MESSAGE,
-      }),
+    input: handoffFormSchema.safeExtend(handoffInputSchema.shape),
     result: emptyResultSchema,
   },
   confirmHandoff: {

@@ -1,8 +1,9 @@
 import { LIMITS } from "../limits";
 import { LOAN_TOO_LONG_MESSAGE } from "./commands";
 import { addFullDays, countOverdueDays, getRatingDeadline } from "./deadlines";
-import { getExtensionDates, getUnconfirmedRecord } from "./handoff";
+import { getUnconfirmedRecord } from "./handoff";
 import type { Loan } from "./loan";
+import { getExtensionDates } from "./scheduling";
 
 /** Returns the user-facing reason to reject an action, or null to allow it. */
 export type Guard = (loan: Loan, actorId: string | null, now: Date) => string | null;

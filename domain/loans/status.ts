@@ -4,6 +4,7 @@ import { countOverdueDays, getPickupDeadline, getRatingDeadline } from "./deadli
 import { getNextStage, getUnconfirmedRecord } from "./handoff";
 import { getOtherParty, type Loan, type LoanState } from "./loan";
 import { getAvailableActions, getEndReason } from "./stateMachine";
+import { STAGE_ACTIONS } from "./transitions";
 
 /** The state as members see it: an unresolved loan never reads as an ordinary closed one. */
 export type LoanStatus = LoanState | "overdue" | "unresolved";
@@ -110,8 +111,28 @@ function describeUnconfirmedHandoff({ loan, viewerId, otherName }: Viewpoint): N
   };
 }
 
+function describeOpenProposal({ loan, now, viewerId, otherName }: Viewpoint): NextStep | null {
+  const actions = getAvailableActions(loan, viewerId, now);
+  const stage = getNextStage(loan);
+  if (actions.includes("approveExtension")) {
+    return {
+      title: `Your turn: ${otherName} needs more time`,
+      detail: `Unless you approve, it's due back ${formatLocalDate(loan.endDate)}.`,
+    };
+  }
+  if (!actions.includes(STAGE_ACTIONS[stage].acceptTime)) return null;
+  return {
+    title: `Your turn: agree on a ${stage} time`,
+    detail: `Accept the time that ${otherName} suggested, or suggest another.`,
+  };
+}
+
 export function describeNextStep(loan: Loan, viewerId: string, now: Date): NextStep {
   const otherName = getOtherParty(loan, viewerId).name;
   const viewpoint = { loan, now, viewerId, isLender: loan.lenderId === viewerId, otherName };
-  return describeUnconfirmedHandoff(viewpoint) ?? STATE_DESCRIBERS[loan.state](viewpoint);
+  return (
+    describeUnconfirmedHandoff(viewpoint) ??
+    describeOpenProposal(viewpoint) ??
+    STATE_DESCRIBERS[loan.state](viewpoint)
+  );
 }

@@ -7,6 +7,7 @@ import {
   DATES_UNAVAILABLE_MESSAGE,
   getUnavailableRanges,
   isRangeFree,
+  omitBooking,
   type ToolCalendar,
 } from "@domain/loans/availability";
 import { getPickupDeadline } from "@domain/loans/deadlines";
@@ -50,8 +51,7 @@ export async function readCompetingCalendar(
   context: TransactionContext,
   loan: Loan,
 ): Promise<ToolCalendar> {
-  const calendar = await readCalendar(context, loan);
-  return { ...calendar, bookings: calendar.bookings.filter(({ loanId }) => loanId !== loan.id) };
+  return omitBooking(await readCalendar(context, loan), loan.id);
 }
 
 export function requireFreeDates(calendar: ToolCalendar, dates: DateRange, now: Date): void {
@@ -76,7 +76,7 @@ export async function syncBooking(
   const tool = await transaction.get(getToolPath(loan.toolId), toolSchema);
   if (!tool) return;
 
-  const bookings = compact([...tool.bookings.filter(({ loanId }) => loanId !== loan.id), booking]);
+  const bookings = compact([...omitBooking(tool, loan.id).bookings, booking]);
   const status = getToolStatus(tool, bookings, loan);
   transaction.update(getToolPath(tool.id), {
     bookings,

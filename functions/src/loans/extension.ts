@@ -1,13 +1,8 @@
-import {
-  addLocalDays,
-  formatLocalDate,
-  type DateRange,
-  type LocalDate,
-} from "@domain/common/dates";
+import { addLocalDays, formatLocalDate, type LocalDate } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
 import { LOAN_TOO_LONG_MESSAGE } from "@domain/loans/commands";
-import { getExtensionDates, getMaxEndDate } from "@domain/loans/handoff";
 import type { Loan } from "@domain/loans/loan";
+import { getAddedDates, getExtensionDates, getMaxEndDate } from "@domain/loans/scheduling";
 
 import type { CommandHandler } from "../core/serverModule";
 import { readContactableMember } from "../safety/contact";
@@ -15,12 +10,10 @@ import { readCompetingCalendar, requireFreeDates } from "./bookings";
 import { declineOverlappingRequests } from "./declineRequests";
 import { runLoanAction } from "./runLoanAction";
 
-/** The days that ending on `endDate` adds to `loan`. Throws if they make it too long. */
-function getAddedDates(loan: Loan, endDate: LocalDate): DateRange {
+function requireValidLength(loan: Loan, endDate: LocalDate): void {
   if (endDate > getMaxEndDate(loan.startDate)) {
     throw new DomainError("invalid-argument", LOAN_TOO_LONG_MESSAGE, "endDate");
   }
-  return { startDate: addLocalDays(loan.endDate, 1), endDate };
 }
 
 function requireCurrentRequest(loan: Loan, endDate: LocalDate): void {
@@ -34,7 +27,7 @@ export const requestExtension: CommandHandler<"requestExtension"> = (
   { loanId, endDate },
 ) =>
   runLoanAction(context, loanId, "requestExtension", async (loan) => {
-    const addedDates = getAddedDates(loan, endDate);
+    requireValidLength(loan, endDate);
     if (!getExtensionDates(loan, context.now).includes(endDate)) {
       throw new DomainError("invalid-argument", "Choose a later end date.", "endDate");
     }
@@ -42,7 +35,7 @@ export const requestExtension: CommandHandler<"requestExtension"> = (
       readCompetingCalendar(context, loan),
       readContactableMember(context, loan.lenderId),
     ]);
-    requireFreeDates(calendar, addedDates, context.now);
+    requireFreeDates(calendar, getAddedDates(loan, endDate), context.now);
     return { changes: { requestedEndDate: endDate }, detail: `Until ${formatLocalDate(endDate)}` };
   });
 
@@ -52,6 +45,7 @@ export const approveExtension: CommandHandler<"approveExtension"> = (
 ) =>
   runLoanAction(context, loanId, "approveExtension", async (loan) => {
     requireCurrentRequest(loan, endDate);
+    requireValidLength(loan, endDate);
     const addedDates = getAddedDates(loan, endDate);
     requireFreeDates(await readCompetingCalendar(context, loan), addedDates, context.now);
     await declineOverlappingRequests(context, loan, addedDates);

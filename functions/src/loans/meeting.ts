@@ -1,8 +1,8 @@
 import type { ParsedCommandInput } from "@domain/commands";
 import { formatDateTime, getInstant } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
-import { getMeetingDates } from "@domain/loans/handoff";
 import type { Loan } from "@domain/loans/loan";
+import { getMeetingDates } from "@domain/loans/scheduling";
 import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
 import type { CommandHandler } from "../core/serverModule";

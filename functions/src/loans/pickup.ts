@@ -7,8 +7,8 @@ import {
   type ToolCalendar,
 } from "@domain/loans/availability";
 import { LOAN_TOO_LONG_MESSAGE } from "@domain/loans/commands";
-import { getMaxEndDate } from "@domain/loans/handoff";
 import type { Loan } from "@domain/loans/loan";
+import { getMaxEndDate } from "@domain/loans/scheduling";
 
 import type { TransactionContext } from "../core/transaction";
 import { readCompetingCalendar } from "./bookings";

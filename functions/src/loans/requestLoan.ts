@@ -3,7 +3,7 @@ import { areRangesOverlapping, formatDateRange, type DateRange } from "@domain/c
 import { DomainError } from "@domain/common/errors";
 import { getToolPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
-import { getStartDateBounds } from "@domain/loans/availability";
+import { getStartDateBounds, TOOL_UNAVAILABLE_MESSAGE } from "@domain/loans/availability";
 import { loanSchema, OPEN_LOAN_STATES, type Loan, type LoanEvent } from "@domain/loans/loan";
 import { isBorrowingUnlocked } from "@domain/members/member";
 import { toolSchema, type Tool } from "@domain/tools/tool";
@@ -19,7 +19,7 @@ import { announceEvent, writeLoan } from "./writeLoan";
 async function readBorrowableTool(context: MemberContext, toolId: string): Promise<Tool> {
   const tool = await context.transaction.get(getToolPath(toolId), toolSchema);
   if (!tool || tool.status === "paused") {
-    throw new DomainError("failed-precondition", "This tool is no longer available to borrow.");
+    throw new DomainError("failed-precondition", TOOL_UNAVAILABLE_MESSAGE);
   }
   if (tool.ownerId === context.member.id) {
     throw new DomainError("failed-precondition", "You can't request your own tool.");

@@ -1,3 +1,113 @@
-export function RequestsScreen() {
-  return null;
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { groupBy, uniq } from "es-toolkit";
+import { View } from "react-native";
+
+import type { Loan, LoanState } from "@domain/loans/loan";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryList } from "@/components/ui/QueryList";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Text } from "@/components/ui/Text";
+import { GUTTER } from "@/constants/theme";
+import { useAttentionCounts, useRoleLoans } from "@/hooks/loans/useLoans";
+import { useUnsentRequests } from "@/hooks/loans/useUnsentLoanItems";
+
+import { LoanRow } from "../loans/LoanRow";
+import { UnsentRequestCard } from "../loans/UnsentRequestCard";
+import { useAppNavigation, type TabRoutes } from "../navigation/stack";
+
+/** In the order in which the sections appear. */
+const SECTION_TITLES: Record<LoanState, string> = {
+  requested: "Waiting for an answer",
+  approved: "Waiting for pickup",
+  active: "On loan",
+  returned: "Waiting for ratings",
+  closed: "Past",
+  declined: "Past",
+  cancelled: "Past",
+};
+
+/** Each section's title, followed by its loans. */
+function createListItems(loans: Loan[]): (string | Loan)[] {
+  const sections = groupBy(loans, ({ state }) => SECTION_TITLES[state]);
+  return uniq(Object.values(SECTION_TITLES)).flatMap((title) => {
+    const sectionLoans = sections[title];
+    return sectionLoans ? [title, ...sectionLoans] : [];
+  });
+}
+
+function renderListItem({ item }: { item: string | Loan }) {
+  if (typeof item !== "string") return <LoanRow loan={item} />;
+  return (
+    <Text role="heading" variant="heading" className="pt-4">
+      {item}
+    </Text>
+  );
+}
+
+function NoRequests({ isIncoming }: { isIncoming: boolean }) {
+  const navigation = useAppNavigation();
+  return isIncoming ? (
+    <EmptyState
+      illustration="requests"
+      title="No requests yet"
+      message="When a neighbor asks to borrow one of your tools, it shows up here."
+    >
+      <Button label="Add a tool" onPress={() => navigation.navigate("ToolEditor")} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      illustration="discover"
+      title="Nothing borrowed yet"
+      message="Find the tool you need nearby, and follow your request here."
+    >
+      <Button
+        label="Browse tools"
+        onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
+      />
+    </EmptyState>
+  );
+}
+
+export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, "Requests">) {
+  const direction = route.params?.direction ?? "incoming";
+  const isIncoming = direction === "incoming";
+  const attentionCounts = useAttentionCounts();
+  const query = useRoleLoans(isIncoming ? "lender" : "borrower");
+  const allUnsentRequests = useUnsentRequests();
+  const unsentRequests = isIncoming ? [] : allUnsentRequests;
+
+  return (
+    <View className="flex-1 bg-background">
+      <View className="px-4 pb-1 pt-2">
+        <SegmentedControl<typeof direction>
+          options={[
+            { value: "incoming", label: "Incoming", badgeCount: attentionCounts.lender },
+            { value: "outgoing", label: "Outgoing", badgeCount: attentionCounts.borrower },
+          ]}
+          value={direction}
+          onChange={(value) => navigation.setParams({ direction: value })}
+        />
+      </View>
+      <QueryList
+        key={direction}
+        query={{ ...query, data: query.data && createListItems(query.data) }}
+        keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
+        getItemType={(item) => typeof item}
+        renderItem={renderListItem}
+        contentContainerStyle={{ paddingHorizontal: GUTTER }}
+        ListHeaderComponent={
+          <>
+            {unsentRequests.map((request) => (
+              <View key={request.item.id} className="pt-3">
+                <UnsentRequestCard {...request} />
+              </View>
+            ))}
+          </>
+        }
+        emptyState={unsentRequests.length > 0 ? <View /> : <NoRequests isIncoming={isIncoming} />}
+      />
+    </View>
+  );
 }

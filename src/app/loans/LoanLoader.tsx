@@ -1,0 +1,44 @@
+import { Fragment, type ReactNode } from "react";
+
+import type { Loan } from "@domain/loans/loan";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Screen } from "@/components/ui/Screen";
+import { useLoan } from "@/hooks/loans/useLoans";
+
+import { useAppNavigation } from "../navigation/stack";
+
+interface LoanLoaderProps {
+  loanId: string;
+  children: (loan: Loan) => ReactNode;
+}
+
+/** Renders `children` once the loan is loaded, and a full-screen state until then. */
+export function LoanLoader({ loanId, children }: LoanLoaderProps) {
+  const navigation = useAppNavigation();
+  const query = useLoan(loanId);
+  // A notice can point an open screen at another loan, which must not inherit its state.
+  if (query.data) return <Fragment key={loanId}>{children(query.data)}</Fragment>;
+
+  return (
+    <Screen>
+      {query.data === null ? (
+        <EmptyState
+          illustration="requests"
+          title="We couldn't find that request"
+          message="Only the lender and the borrower can open it."
+        >
+          <Button
+            label="See your requests"
+            variant="secondary"
+            onPress={() => navigation.popTo("Tabs", { screen: "Requests" })}
+          />
+        </EmptyState>
+      ) : (
+        <QueryFallback query={query} skeleton="detail" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from "react";
+
+import { formatDateTime } from "@domain/common/dates";
+import { getNextStage } from "@domain/loans/handoff";
+import type { Loan } from "@domain/loans/loan";
+import { createMeetingInput, getMeetingDates } from "@domain/loans/scheduling";
+
+import { MeetingTimePicker } from "@/components/loans/MeetingTimePicker";
+import { Button } from "@/components/ui/Button";
+import { FieldError } from "@/components/ui/FieldError";
+import { Sheet } from "@/components/ui/Sheet";
+import { useCommand } from "@/hooks/useCommand";
+import { useNow } from "@/hooks/useNow";
+import { getErrorMessage } from "@/utils/errors";
+
+export function MeetingSheet({ loan, onClose }: { loan: Loan; onClose: () => void }) {
+  const now = useNow();
+  const { mutate, isPending, error } = useCommand("proposeHandoffTime");
+  const [startsAt, setStartsAt] = useState<Date>();
+  const stage = getNextStage(loan);
+
+  return (
+    <Sheet isVisible title={`Suggest a ${stage} time`} onClose={onClose}>
+      <MeetingTimePicker
+        dates={getMeetingDates(loan, now)}
+        preferredDate={stage === "pickup" ? loan.startDate : loan.endDate}
+        timeZone={loan.timeZone}
+        now={now}
+        value={startsAt}
+        onChange={setStartsAt}
+      />
+      {error && <FieldError message={getErrorMessage(error)} />}
+      <Button
+        label={startsAt ? `Suggest ${formatDateTime(startsAt, loan.timeZone)}` : "Choose a time"}
+        isDisabled={!startsAt}
+        isLoading={isPending}
+        onPress={() =>
+          startsAt && mutate(createMeetingInput(loan, startsAt), { onSuccess: onClose })
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,133 @@
+import { useState } from "react";
+
+import type { ParsedCommandInput } from "@domain/commands";
+import { countDaysBetween, formatDateRange, type DateRange } from "@domain/common/dates";
+import { getToolPath } from "@domain/common/paths";
+import { formatCount } from "@domain/common/text";
+import { LIMITS } from "@domain/limits";
+import {
+  DATES_UNAVAILABLE_MESSAGE,
+  findNearestFreeRanges,
+  getUnavailableRanges,
+  isRangeFree,
+  TOOL_UNAVAILABLE_MESSAGE,
+} from "@domain/loans/availability";
+import { loanCommands } from "@domain/loans/commands";
+import type { Tool } from "@domain/tools/tool";
+
+import { LoanDatesPicker } from "@/components/loans/LoanDatesPicker";
+import { ToolSummary } from "@/components/tools/ToolSummary";
+import { Button } from "@/components/ui/Button";
+import { FieldError } from "@/components/ui/FieldError";
+import { FormField } from "@/components/ui/FormField";
+import { RatingLabel } from "@/components/ui/RatingLabel";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { useNow } from "@/hooks/useNow";
+import { useOutbox } from "@/hooks/useOutbox";
+import { useSchemaForm } from "@/hooks/useSchemaForm";
+
+import { DiscardChangesGuard } from "../navigation/DiscardChangesGuard";
+import { useAppNavigation, type RootRoutes } from "../navigation/stack";
+
+type RequestFormProps = RootRoutes["RequestForm"] & { tool: Tool; isListed: boolean };
+
+/** A start date on its own is a loan for that one day. */
+function completeSelection({ startDate, endDate }: Partial<DateRange>): DateRange | null {
+  return startDate ? { startDate, endDate: endDate ?? startDate } : null;
+}
+
+function describeDates(dates: DateRange | null): string {
+  if (!dates) return "Choose your dates";
+  const dayCount = countDaysBetween(dates.startDate, dates.endDate);
+  const length = dayCount === 0 ? "back the same day" : formatCount(dayCount, "day");
+  return `${formatDateRange(dates)} · ${length}`;
+}
+
+export function RequestForm({ tool, isListed, initialValues, replacedItemId }: RequestFormProps) {
+  const navigation = useAppNavigation();
+  const outbox = useOutbox();
+  const now = useNow();
+  const [selection, setSelection] = useState<Partial<DateRange>>(initialValues ?? {});
+  const form = useSchemaForm({
+    schema: loanCommands.requestLoan.input,
+    defaultValues: { toolId: tool.id, startDate: "", endDate: "", message: "", ...initialValues },
+    onSubmit: sendRequest,
+  });
+
+  async function sendRequest(input: ParsedCommandInput<"requestLoan">) {
+    const outcome = await outbox.submitCommand({
+      command: "requestLoan",
+      input,
+      orderingKey: getToolPath(tool.id),
+      title: `Request for ${tool.name}`,
+      imageUrl: tool.photoUrls[0],
+    });
+    if (replacedItemId) await outbox.discardItem(replacedItemId);
+    if (!navigation.isFocused()) return;
+    if (outcome.status === "sent") navigation.replace("RequestDetail", outcome.result);
+    else navigation.popTo("Tabs", { screen: "Requests", params: { direction: "outgoing" } });
+  }
+
+  function changeSelection(nextSelection: Partial<DateRange>) {
+    const nextDates = completeSelection(nextSelection);
+    setSelection(nextSelection);
+    form.clearErrors(["root", "startDate"]);
+    form.setValue("startDate", nextDates?.startDate ?? "");
+    form.setValue("endDate", nextDates?.endDate ?? "", { shouldValidate: true });
+  }
+
+  const dates = completeSelection(selection);
+  const hasOverlap = dates !== null && !isRangeFree(getUnavailableRanges(tool, now), dates);
+  const overlapError = hasOverlap ? DATES_UNAVAILABLE_MESSAGE : undefined;
+  const availabilityError = isListed ? overlapError : TOOL_UNAVAILABLE_MESSAGE;
+  const { errors, dirtyFields } = form.formState;
+  const error =
+    (errors.endDate ?? errors.startDate)?.message ?? availabilityError ?? form.submitError;
+
+  return (
+    <Screen
+      contentClassName="gap-4 p-4"
+      footer={
+        <>
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <Text variant="label" aria-live="polite" className="text-center">
+              {describeDates(dates)}
+            </Text>
+          )}
+          <Button
+            label="Send request"
+            isLoading={form.isSubmitting}
+            isDisabled={availabilityError !== undefined}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <ToolSummary name={tool.name} photoUrl={tool.photoUrls[0]}>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          From {tool.ownerName}
+        </Text>
+        <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
+      </ToolSummary>
+      <LoanDatesPicker
+        calendar={tool}
+        now={now}
+        selection={selection}
+        alternatives={hasOverlap ? findNearestFreeRanges(tool, dates, now) : []}
+        onChange={changeSelection}
+      />
+      <FormField
+        control={form.control}
+        name="message"
+        label="Message"
+        placeholder="Say hello, and what you're working on."
+        characterLimit={LIMITS.loanMessageMaxLength}
+        multiline
+      />
+      <DiscardChangesGuard hasChanges={Boolean(dirtyFields.message) && !form.isSubmitting} />
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { difference } from "es-toolkit";
+import { View } from "react-native";
+
+import { formatInTimeZone } from "@domain/common/dates";
+import {
+  getPartyLabel,
+  handoffStageSchema,
+  type HandoffStage,
+  type Loan,
+} from "@domain/loans/loan";
+
+import { PhotoStrip } from "../photos/PhotoStrip";
+import { Banner } from "../ui/Banner";
+import { Pill } from "../ui/Pill";
+import { Section } from "../ui/Section";
+import { Text } from "../ui/Text";
+
+const STAGE_LABELS = { pickup: "Pickup", return: "Return" };
+
+interface ConditionRecordProps {
+  loan: Loan;
+  viewerId: string;
+}
+
+type StageProps = ConditionRecordProps & { stage: HandoffStage };
+
+function formatRecordTime(instant: Date, loan: Loan): string {
+  return formatInTimeZone(instant, loan.timeZone, "MMM d, h:mm a");
+}
+
+function MissingParts({ parts }: { parts: string[] }) {
+  if (parts.length === 0) return null;
+  return (
+    <Text variant="label" color="danger">
+      Missing: {parts.join(", ")}
+    </Text>
+  );
+}
+
+function StageRecord({ loan, viewerId, stage }: StageProps) {
+  const record = loan[`${stage}Record`];
+  if (!record) return null;
+  const urls = loan[`${stage}Photos`];
+  const note = loan[`${stage}Note`];
+  const presentParts = difference(loan.toolParts, record.missingParts);
+  const heightClass = loan.returnRecord ? "h-24" : "h-36";
+
+  return (
+    <View className="flex-1 gap-2 rounded-2xl border border-border bg-surface p-2.5">
+      <PhotoStrip
+        urls={urls}
+        label={`${STAGE_LABELS[stage]} photo`}
+        photoClassName={`grow basis-2/5 ${heightClass}`}
+      />
+      <View>
+        <Text variant="bodyStrong">{STAGE_LABELS[stage]}</Text>
+        <Text variant="caption" color="muted">
+          {getPartyLabel(loan, record.recordedBy, viewerId)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {formatRecordTime(record.recordedAt, loan)}
+        </Text>
+      </View>
+      {note !== "" && <Text variant="small">{note}</Text>}
+      {presentParts.length > 0 && (
+        <Text variant="caption" color="muted">
+          Checked: {presentParts.join(", ")}
+        </Text>
+      )}
+      <MissingParts parts={record.missingParts} />
+      {record.hasProblem && <Pill label="Problem" tone="warning" icon="warning-outline" />}
+      {loan[`${stage}ConfirmedBy`].length === loan.participantIds.length ? (
+        <Pill label="Confirmed" tone="success" icon="checkmark-done" />
+      ) : (
+        <Pill label="Unconfirmed" />
+      )}
+    </View>
+  );
+}
+
+function StageObjection({ loan, viewerId, stage }: StageProps) {
+  const objection = loan[`${stage}Record`]?.objection;
+  if (!objection) return null;
+  const author = getPartyLabel(loan, objection.authorId, viewerId);
+
+  return (
+    <Banner
+      tone="warning"
+      icon="warning"
+      title={`${author} noted a problem at ${stage}`}
+      message={objection.note}
+    >
+      <MissingParts parts={objection.missingParts} />
+      {objection.photoUrls.length > 0 && (
+        <PhotoStrip urls={objection.photoUrls} label={`${STAGE_LABELS[stage]} problem photo`} />
+      )}
+      <Text variant="caption">{formatRecordTime(objection.createdAt, loan)}</Text>
+    </Banner>
+  );
+}
+
+/** The pickup record beside the return record. Renders nothing before the first photos. */
+export function ConditionRecord(props: ConditionRecordProps) {
+  if (!props.loan.pickupRecord) return null;
+  const stages = handoffStageSchema.options;
+
+  return (
+    <Section title="Condition">
+      <View className="flex-row gap-2">
+        {stages.map((stage) => (
+          <StageRecord key={stage} stage={stage} {...props} />
+        ))}
+      </View>
+      {stages.map((stage) => (
+        <StageObjection key={stage} stage={stage} {...props} />
+      ))}
+    </Section>
+  );
+}
