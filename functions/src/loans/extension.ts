@@ -1,4 +1,4 @@
-import { addLocalDays, formatLocalDate, type LocalDate } from "@domain/common/dates";
+import { formatLocalDate, type LocalDate } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
 import { LOAN_TOO_LONG_MESSAGE } from "@domain/loans/commands";
 import type { Loan } from "@domain/loans/loan";
