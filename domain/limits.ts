@@ -65,8 +65,10 @@ export const LIMITS = {
   sosDetailsMaxLength: 500,
   sosMaxHours: 24,
   sosRadiusKm: 3,
+  sosRecipientMaxCount: 5000,
 
   reportReasonMaxLength: 500,
+  reportDetailsMaxLength: 450,
 
   requestMaxBytes: 32 * 1024,
   crashTextMaxLength: 4000,

@@ -43,6 +43,7 @@ export function useLiveQuery<T>(query: DataQuery<T> | null): QueryResult<T> {
     data: state?.data,
     status: getStatus(state, isOnline),
     isSynced: state?.isSynced ?? false,
+    hasFailed: state?.hasFailed,
     refresh,
   };
 }

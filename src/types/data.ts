@@ -5,6 +5,8 @@ export interface QueryResult<T> {
   status: "loading" | "ready" | "offline" | "error";
   /** False while `data` comes from the offline cache or a previous query. */
   isSynced: boolean;
+  /** Whether the last attempt failed, even if older data is still there to show. */
+  hasFailed?: boolean;
   refresh: () => void;
 }
 

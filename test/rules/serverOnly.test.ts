@@ -10,7 +10,7 @@ const SERVER_ONLY_PATHS = [
   "photos/item",
   "pushTokens/item",
   "quotas/sos_owner",
-  "sosRequests/sos/private/delivery",
+  "sosRequests/sos/delivery/recipients",
   "users/owner/receipts/item",
   "users/owner/private/unknown",
   "unknown/item",

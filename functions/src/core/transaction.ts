@@ -24,6 +24,13 @@ class BufferedTransaction {
     return snapshot.exists ? parseDocument(snapshot, schema) : null;
   }
 
+  /** Like `get` for each of `paths`, in one request. */
+  async getAll<T>(paths: string[], schema: z.ZodType<T>): Promise<(T | null)[]> {
+    if (paths.length === 0) return [];
+    const snapshots = await this.transaction.getAll(...paths.map((path) => this.db.doc(path)));
+    return snapshots.map((snapshot) => (snapshot.exists ? parseDocument(snapshot, schema) : null));
+  }
+
   async list<T>(query: Query, schema: z.ZodType<T>, maxCount: number): Promise<T[]> {
     const snapshot = await this.transaction.get(query.limit(maxCount));
     return snapshot.docs.map((document) => parseDocument(document, schema));

@@ -5,14 +5,20 @@ import { Dialog } from "@/components/ui/Dialog";
 
 import { useAppNavigation } from "./stack";
 
+interface DiscardChangesGuardProps {
+  hasChanges: boolean;
+  onDiscard?: () => void;
+}
+
 /** Asks before the back button, gesture or arrow leaves a screen that has unsaved changes. */
-export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+export function DiscardChangesGuard({ hasChanges, onDiscard }: DiscardChangesGuardProps) {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
     setBlockedAction(undefined);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

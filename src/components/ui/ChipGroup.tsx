@@ -3,10 +3,11 @@ import { View } from "react-native";
 
 import { Chip } from "./Chip";
 import { FieldError } from "./FieldError";
-import { Text } from "./Text";
+import { FieldLabel } from "./FieldLabel";
 
 interface ChipGroupProps<Value> {
   label: string;
+  labelAccessory?: ReactNode;
   options: readonly { value: Value; label: string; renderIcon?: (color: string) => ReactNode }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -16,6 +17,7 @@ interface ChipGroupProps<Value> {
 /** A labelled single choice among wrapping chips. */
 export function ChipGroup<Value>({
   label,
+  labelAccessory,
   options,
   value,
   onChange,
@@ -23,7 +25,7 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>) {
   return (
     <View className="gap-1.5">
-      <Text variant="label">{label}</Text>
+      <FieldLabel label={label}>{labelAccessory}</FieldLabel>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {options.map((option) => (
           <Chip

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
 import { FieldError } from "./FieldError";
+import { FieldLabel } from "./FieldLabel";
 import { IconButton } from "./IconButton";
 import { MAX_FONT_SCALE, Text } from "./Text";
 
@@ -40,17 +41,14 @@ export function TextField({
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="label" className="flex-1">
-          {label}
-        </Text>
+      <FieldLabel label={label}>
         {labelAccessory}
         {characterCount >= characterLimit * COUNTER_THRESHOLD && (
           <Text variant="caption" color={characterCount > characterLimit ? "danger" : "muted"}>
             {characterCount}/{characterLimit}
           </Text>
         )}
-      </View>
+      </FieldLabel>
       <View
         className={`flex-row items-center rounded-xl border bg-surface ${error ? "border-danger" : validBorderClass}`}
       >

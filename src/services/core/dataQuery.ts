@@ -22,7 +22,13 @@ export interface DataObserver<T> {
 export interface DataQuery<T> {
   key: string;
   /** If present, results are copied to the offline cache and parsed back with `schema`. */
-  cache?: { schema: z.ZodType<T>; isPinned?: boolean };
+  cache?: {
+    schema: z.ZodType<T>;
+    /** Exempts the entry from eviction. */
+    isPinned?: boolean;
+    /** Selects the part of a result to store. */
+    trim?: (data: T) => T;
+  };
   subscribe: (db: Firestore, observer: DataObserver<T>) => Unsubscribe;
 }
 

@@ -28,8 +28,9 @@ export class OfflineCache {
       .filter((data) => data !== undefined);
   }
 
-  async write<T>({ key, cache }: DataQuery<T>, data: T): Promise<void> {
+  async write<T>({ key, cache }: DataQuery<T>, result: T): Promise<void> {
     if (!cache) return;
+    const data = cache.trim?.(result) ?? result;
     if (JSON.stringify(data).length > LIMITS.offlineCacheEntryMaxLength) {
       return this.storage.remove(KEY_PREFIX + key);
     }
