@@ -12,6 +12,9 @@ import { runScheduledTasks } from "@functions/dispatch/runScheduledTasks";
 
 import { getFunctionsBuildOptions } from "../../scripts/buildFunctions";
 import { createDevServerAdapters, MAILBOX_COLLECTION } from "../functions/adapters";
+import { seedOnFirstRun } from "../seed";
+import { getEmail, MEMBER_KEYS, MEMBERS } from "../seed/members";
+import { TEST_PASSWORD } from "../testLogins";
 import { startEmulators } from "./emulators";
 import { DEV_PORTS, getAppUrl, LOOPBACK_HOST, type EmulatorAddress } from "./environment";
 import { getPackageBinary, CACHE_DIRECTORY, startService } from "./processes";
@@ -61,6 +64,17 @@ function printNewMail({ db }: Server): void {
   addCleanup(unsubscribe);
 }
 
+function printWelcome(address: EmulatorAddress): void {
+  const { host, ports } = address;
+  console.log(`\nOverfence is running at ${getAppUrl(address)}`);
+  if (host !== LOOPBACK_HOST) console.log(`In Expo Go, open exp://${host}:${ports.app}`);
+  console.log(`\nTest logins, all with the password "${TEST_PASSWORD}":`);
+  for (const key of MEMBER_KEYS) {
+    console.log(`  ${getEmail(key).padEnd(20)}${MEMBERS[key].displayName}`);
+  }
+  console.log("\nPress Ctrl-C to stop. The data is kept for the next run.\n");
+}
+
 async function startDevEnvironment(): Promise<void> {
   const { values: flags } = parseArgs({ options: { lan: { type: "boolean" } } });
   const address = { host: flags.lan ? getLanHost() : LOOPBACK_HOST, ports: DEV_PORTS };
@@ -71,6 +85,7 @@ async function startDevEnvironment(): Promise<void> {
   console.log("Starting the Firebase emulators and Expo…");
   const emulators = await startEmulators(address, { dataDirectory });
   const server = createServer(initializeApp(), createDevServerAdapters);
+  await seedOnFirstRun(server, address.ports);
   const expo = await startExpo(address);
 
   const functionsBuild = await createBuildContext(getFunctionsBuildOptions("dev"));
@@ -78,9 +93,7 @@ async function startDevEnvironment(): Promise<void> {
   startScheduleTicker(server);
   printNewMail(server);
 
-  console.log(`\nOverfence is running at ${getAppUrl(address)}`);
-  if (flags.lan) console.log(`In Expo Go, open exp://${address.host}:${address.ports.app}`);
-  console.log("Press Ctrl-C to stop. The data is kept for the next run.\n");
+  printWelcome(address);
   await Promise.race([emulators.failure, expo.failure]);
 }
 
