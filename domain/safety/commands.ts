@@ -1,3 +1,11 @@
-import type { CommandDefinitions } from "../common/command";
+import { z } from "zod";
 
-export const safetyCommands = {} satisfies CommandDefinitions;
+import { emptyResultSchema, type CommandDefinitions } from "../common/command";
+import { idSchema } from "../common/schemas";
+
+const memberRefSchema = z.object({ memberId: idSchema });
+
+export const safetyCommands = {
+  blockMember: { input: memberRefSchema, result: emptyResultSchema },
+  unblockMember: { input: memberRefSchema, result: emptyResultSchema },
+} satisfies CommandDefinitions;

@@ -8,6 +8,7 @@ import type { Job } from "../core/jobs";
 import { removeLoanMemberData } from "../loans/memberLifecycle";
 import { deleteMemberPhotos } from "../media/deletePhotos";
 import { deletePushTokens } from "../notices/pushTokens";
+import { removeSosMemberData } from "../sos/memberLifecycle";
 import { removeToolMemberData } from "../tools/memberLifecycle";
 import { syncMemberCopiesJob } from "./syncMemberCopies";
 
@@ -28,6 +29,7 @@ export const removeMemberDataJob: Job<{ uid: string }> = {
     const { auth, db } = server;
     await deleteAuthUserIfExists(auth, uid);
     await deletePushTokens(server, uid);
+    await removeSosMemberData(server, uid);
 
     // Loans reference tools and tools reference photos, so the order matters.
     await removeLoanMemberData(server, uid);

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { syncChatMemberCopies } from "../chat/memberLifecycle";
 import type { Job } from "../core/jobs";
 import { syncLoanMemberCopies } from "../loans/memberLifecycle";
+import { syncSosMemberCopies } from "../sos/memberLifecycle";
 import { syncToolMemberCopies } from "../tools/memberLifecycle";
 
 /** Rewrites every denormalized copy of a member's name, rating and public point. */
@@ -13,5 +14,6 @@ export const syncMemberCopiesJob: Job<{ uid: string }> = {
     await syncToolMemberCopies(server, uid);
     await syncLoanMemberCopies(server, uid);
     await syncChatMemberCopies(server, uid);
+    await syncSosMemberCopies(server, uid);
   },
 };

@@ -6,17 +6,31 @@ import { memberSchema, type Member } from "@domain/members/member";
 import type { MemberContext } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
 
+interface BlockList {
+  id: string;
+  blockedIds: string[];
+}
+
+export function isEitherBlocked(first: BlockList, second: BlockList): boolean {
+  return first.blockedIds.includes(second.id) || second.blockedIds.includes(first.id);
+}
+
+async function readBlockList({ transaction }: TransactionContext, id: string): Promise<BlockList> {
+  const account = await transaction.get(getAccountPath(id), accountSchema);
+  return { id, blockedIds: account?.blockedIds ?? [] };
+}
+
 /** Whether either member has blocked the other. */
 export async function isContactBlocked(
-  { transaction }: TransactionContext,
+  context: TransactionContext,
   firstId: string,
   secondId: string,
 ): Promise<boolean> {
   const [first, second] = await Promise.all([
-    transaction.get(getAccountPath(firstId), accountSchema),
-    transaction.get(getAccountPath(secondId), accountSchema),
+    readBlockList(context, firstId),
+    readBlockList(context, secondId),
   ]);
-  return Boolean(first?.blockedIds.includes(secondId) || second?.blockedIds.includes(firstId));
+  return isEitherBlocked(first, second);
 }
 
 /** Reads a member whom the caller may contact. The error does not reveal a block. */

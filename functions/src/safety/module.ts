@@ -1,3 +1,6 @@
 import type { ServerModule } from "../core/serverModule";
+import { blockMember, unblockMember } from "./blockMember";
 
-export const safetyModule = { commands: {} } satisfies ServerModule;
+export const safetyModule = {
+  commands: { blockMember, unblockMember },
+} satisfies ServerModule;

@@ -1,0 +1,40 @@
+import { DomainError } from "@domain/common/errors";
+import { getSosPath, getSosStatus, SOS_COLLECTION, sosSchema, type Sos } from "@domain/sos/sos";
+
+import { iteratePages } from "../core/documents";
+import { enqueueJob } from "../core/jobs";
+import type { CommandHandler, ScheduledTask } from "../core/serverModule";
+import { runTransaction, type TransactionContext } from "../core/transaction";
+import { syncSosNoticesJob } from "./sosNotices";
+
+/** Stores an open request as closed, or as expired once past `expiresAt`. Idempotent. */
+export function endSos(context: TransactionContext, sos: Sos): void {
+  if (sos.status !== "open") return;
+  const status = getSosStatus(sos, context.now) === "expired" ? "expired" : "closed";
+  context.transaction.update(getSosPath(sos.id), { status });
+  enqueueJob(context, syncSosNoticesJob, { sosId: sos.id });
+}
+
+export const closeSos: CommandHandler<"closeSos"> = async (context, { sosId }) => {
+  const sos = await context.transaction.get(getSosPath(sosId), sosSchema);
+  if (sos?.authorId !== context.member.id) {
+    throw new DomainError("permission-denied", "You can only close your own SOS.");
+  }
+  endSos(context, sos);
+  return {};
+};
+
+export const expireSosRequests: ScheduledTask = async (server) => {
+  const query = server.db
+    .collection(SOS_COLLECTION)
+    .where("status", "==", "open")
+    .where("expiresAt", "<=", server.getNow());
+  for await (const page of iteratePages(query)) {
+    await runTransaction(server, async (context) => {
+      const paths = page.map(({ id }) => getSosPath(id));
+      for (const sos of await context.transaction.getAll(paths, sosSchema)) {
+        if (sos) endSos(context, sos);
+      }
+    });
+  }
+};

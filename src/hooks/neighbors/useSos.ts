@@ -1,0 +1,50 @@
+import { summarizeThread } from "@domain/chat/summary";
+import { isSosNoticeOpen } from "@domain/sos/sos";
+
+import { useSession } from "@/context/SessionContext";
+import { useLiveQuery } from "@/context/useLiveQuery";
+import { usePagedQuery } from "@/hooks/usePagedQuery";
+import {
+  createOpenSosNoticesQuery,
+  createRecentSosQuery,
+  createSosNoticeQuery,
+  createSosQuery,
+  createSosThreadsQuery,
+} from "@/services/neighbors/sosQueries";
+
+const NEARBY_PAGE_SIZE = 10;
+
+/** The member's own latest requests, newest first. */
+export function useRecentSos() {
+  return useLiveQuery(createRecentSosQuery(useSession().uid));
+}
+
+/** `data` is null unless the member is the author. Until it loads, the list's copy is used. */
+export function useOwnSos(sosId: string) {
+  const query = useLiveQuery(createSosQuery(sosId));
+  const listedSos = useRecentSos().data?.find(({ id }) => id === sosId);
+  return query.data === undefined ? { ...query, data: listedSos } : query;
+}
+
+/** `data` is null unless the member is a recipient. Until it loads, the list's copy is used. */
+export function useSosNotice(sosId: string, now: Date) {
+  const query = useLiveQuery(createSosNoticeQuery(sosId, useSession().uid));
+  const listedNotice = useNearbySos(now).data?.find(({ sos }) => sos.id === sosId);
+  return query.data === undefined ? { ...query, data: listedNotice } : query;
+}
+
+/** The requests that the member received and that are still open at `now`. */
+export function useNearbySos(now: Date) {
+  const { uid } = useSession();
+  const query = usePagedQuery(
+    (maxCount) => createOpenSosNoticesQuery(uid, maxCount),
+    NEARBY_PAGE_SIZE,
+  );
+  return { ...query, data: query.data?.filter((notice) => isSosNoticeOpen(notice, now)) };
+}
+
+export function useSosReplies(sosId: string) {
+  const { uid } = useSession();
+  const query = usePagedQuery((maxCount) => createSosThreadsQuery(sosId, uid, maxCount));
+  return { ...query, data: query.data?.map((thread) => summarizeThread(thread, uid)) };
+}
