@@ -1,10 +1,9 @@
 import { sortBy } from "es-toolkit";
 
-import { type GeoPoint, getDistanceKm } from "../common/geo";
+import { getDistanceKm, type GeoPoint } from "../common/geo";
 import { getPickupPoint, type Tool } from "../tools/tool";
 
-export interface NearbyTool {
-  tool: Tool;
+export interface NearbyTool extends Tool {
   distanceKm: number;
 }
 
@@ -15,7 +14,7 @@ export function sortNearestFirst(
   radiusKm = Infinity,
 ): NearbyTool[] {
   const nearbyTools = tools
-    .map((tool) => ({ tool, distanceKm: getDistanceKm(center, getPickupPoint(tool)) }))
+    .map((tool) => ({ ...tool, distanceKm: getDistanceKm(center, getPickupPoint(tool)) }))
     .filter(({ distanceKm }) => distanceKm <= radiusKm);
-  return sortBy(nearbyTools, ["distanceKm", ({ tool }) => tool.id]);
+  return sortBy(nearbyTools, ["distanceKm", "id"]);
 }

@@ -2,8 +2,7 @@ import { range } from "es-toolkit";
 import fc from "fast-check";
 
 import { FINDER_MAX_COUNT } from "@/services/nearby/nearestToolFinder";
-import { searchTools } from "@/services/nearby/searchTools";
-import { createBrowseFinder } from "@/services/nearby/watchNearbyTools";
+import { createBrowseFinder, createSearchFinder } from "@/services/nearby/finders";
 import { getDestinationPoint } from "@domain/common/geo";
 import { matchesSearch } from "@domain/search/query";
 
@@ -51,8 +50,13 @@ function createDatabase(center, clusters) {
 }
 
 function createFinder(database, request = {}) {
-  const defaults = { center: CITY_CENTER, radiusKm: 5, blockedOwnerIds: [] };
-  return createBrowseFinder(database.createSource({}), { ...defaults, ...request });
+  const defaults = { center: CITY_CENTER, radiusKm: 5, blockedIds: [] };
+  return createBrowseFinder(database.createSource, { ...defaults, ...request });
+}
+
+async function searchTools(database, request) {
+  const finder = await createSearchFinder(database.createSource, request);
+  return finder.findNearest(50);
 }
 
 test("every page of Browse equals brute force", async () => {
@@ -62,12 +66,10 @@ test("every page of Browse equals brute force", async () => {
       clustersArbitrary,
       fc.constantFrom(1, 2, 5, 10, 25),
       fc.subarray(OWNER_IDS),
-      async (center, clusters, radiusKm, blockedOwnerIds) => {
+      async (center, clusters, radiusKm, blockedIds) => {
         const database = createDatabase(center, clusters);
-        const finder = createFinder(database, { center, radiusKm, blockedOwnerIds });
-        const visibleTools = database.tools.filter(
-          (tool) => !blockedOwnerIds.includes(tool.ownerId),
-        );
+        const finder = createFinder(database, { center, radiusKm, blockedIds });
+        const visibleTools = database.tools.filter((tool) => !blockedIds.includes(tool.ownerId));
         const expectedIds = getToolIds(findByBruteForce(visibleTools, center, radiusKm, Infinity));
         for (const count of [30, 60, 150, 400]) {
           const { tools, hasMore } = await finder.findNearest(count);
@@ -89,10 +91,10 @@ test("Search equals brute force", async () => {
       textArbitrary,
       async (center, clusters, text) => {
         const database = createDatabase(center, clusters);
-        const { tools } = await searchTools(database.createSource, {
+        const { tools } = await searchTools(database, {
           text,
           center,
-          blockedOwnerIds: ["ana"],
+          blockedIds: ["ana"],
         });
         const matchingNames = NAMES.filter((name) => matchesSearch(text, name));
         const matches = database.tools.filter(
@@ -123,10 +125,10 @@ test("asking again for the same count reads nothing", async () => {
 
 test("a third word that no tool has costs only counts", async () => {
   const database = createDatabase(CITY_CENTER, [{ deviationKm: 2, toolCount: 1000 }]);
-  await searchTools(database.createSource, {
+  await searchTools(database, {
     text: "cordless drill zzz",
     center: CITY_CENTER,
-    blockedOwnerIds: [],
+    blockedIds: [],
   });
   expect(database.usage.readCount).toBeLessThan(30);
 });
@@ -137,9 +139,7 @@ test("a finder that rejects nearly every tool stops at its limit with an exact p
     { deviationKm: 1, toolCount: 3 * FINDER_MAX_COUNT, fields: { ownerId: "ana" } },
     { distanceKm: 4.9, toolCount: 1, fields: { id: "far", ownerId: "ben" } },
   ]);
-  const { tools, hasMore } = await createFinder(database, { blockedOwnerIds: ["ana"] }).findNearest(
-    30,
-  );
+  const { tools, hasMore } = await createFinder(database, { blockedIds: ["ana"] }).findNearest(30);
   expect({ ids: getToolIds(tools), hasMore }).toEqual({ ids: ["near"], hasMore: true });
   expect(database.usage.readCount).toBeLessThan(1.3 * FINDER_MAX_COUNT);
 });

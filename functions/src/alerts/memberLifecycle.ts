@@ -1,4 +1,4 @@
-import { getSavedSearchesPath, getSavedToolsPath } from "@domain/alerts/saved";
+import { getSavedSearchesPath } from "@domain/alerts/saved";
 import { getAccountPath } from "@domain/common/paths";
 import { accountSchema } from "@domain/members/account";
 
@@ -19,9 +19,4 @@ export function syncAlertMemberCopies(server: Server, uid: string): Promise<void
       context.transaction.update(path, getSearchAreaFields(account, radiusKm));
     }
   });
-}
-
-export async function removeAlertMemberData({ db }: Server, uid: string): Promise<void> {
-  await db.recursiveDelete(db.collection(getSavedToolsPath(uid)));
-  await db.recursiveDelete(db.collection(getSavedSearchesPath(uid)));
 }

@@ -1,7 +1,10 @@
 import { Stack } from "../navigation/stack";
+import { SearchScreen } from "./search";
 
 export type DiscoveryRoutes = {
-  Search: { text?: string } | undefined;
+  Search: undefined;
 };
 
-export const discoveryScreens = <Stack.Group>{null}</Stack.Group>;
+export const discoveryScreens = (
+  <Stack.Screen name="Search" component={SearchScreen} options={{ title: "Search" }} />
+);

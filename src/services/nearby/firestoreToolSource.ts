@@ -3,7 +3,6 @@ import {
   documentId,
   type Firestore,
   getCountFromServer,
-  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
@@ -15,23 +14,19 @@ import {
 } from "firebase/firestore";
 
 import { LIMITS } from "@domain/limits";
-import { type Tool, type ToolCategory, toolSchema } from "@domain/tools/tool";
+import { toolSchema } from "@domain/tools/tool";
 
-import type { Region, ToolSource } from "./toolSource";
+import { parseSnapshot } from "../core/dataQuery";
+import type { Region, ToolFilters, ToolSource } from "./toolSource";
 
-export interface ToolFilters {
-  category?: ToolCategory;
-  zip?: string;
-  /** Selects tools that have any of these search keys. */
-  searchKeys?: string[];
-}
-
-export interface SourceListener {
+interface SourceListener {
   /** Stops every listener of the source. */
   signal: AbortSignal;
   onChange: () => void;
-  onError: (error: Error) => void;
+  onError: (error: unknown) => void;
 }
+
+const ABORT_MESSAGE = "The tool source was aborted by its signal.";
 
 function createToolQuery(
   db: Firestore,
@@ -57,51 +52,41 @@ function createToolQuery(
   );
 }
 
-function parseTools(snapshot: QuerySnapshot): Tool[] {
-  return snapshot.docs.map((document) => toolSchema.parse({ ...document.data(), id: document.id }));
-}
-
-export function createToolSource(db: Firestore, filters: ToolFilters): ToolSource {
-  return {
-    isLive: false,
-    async count(box, maxCount) {
-      const snapshot = await getCountFromServer(createToolQuery(db, filters, { box }, maxCount));
-      return snapshot.data().count;
-    },
-    async read(region, maxCount, onTools) {
-      onTools(parseTools(await getDocsFromServer(createToolQuery(db, filters, region, maxCount))));
-    },
-  };
-}
-
-/** A source whose every read stays open as a listener, so live updates need no second read. */
-export function createLiveToolSource(
+/** Every read stays open as a listener, so live updates need no second read. */
+export function createFirestoreToolSource(
   db: Firestore,
   filters: ToolFilters,
   { signal, onChange, onError }: SourceListener,
 ): ToolSource {
   return {
-    ...createToolSource(db, filters),
-    isLive: true,
+    async count(box, maxCount) {
+      if (signal.aborted) throw new Error(ABORT_MESSAGE);
+      const snapshot = await getCountFromServer(createToolQuery(db, filters, { box }, maxCount));
+      return snapshot.data().count;
+    },
     read: (region, maxCount, onTools) =>
       new Promise((resolve, reject) => {
-        const abortError = new Error("The tool source was stopped by its signal.");
-        if (signal.aborted) throw abortError;
+        if (signal.aborted) throw new Error(ABORT_MESSAGE);
+        const handleSnapshot = ({ metadata, docs }: QuerySnapshot) => {
+          // A cached snapshot may lack tools that are in the region.
+          if (metadata.fromCache) return;
+          try {
+            onTools(docs.map((document) => parseSnapshot(document, toolSchema)));
+            resolve();
+            onChange();
+          } catch (error) {
+            onError(error);
+          }
+        };
         const unsubscribe = onSnapshot(
           createToolQuery(db, filters, region, maxCount),
           { includeMetadataChanges: true },
-          (snapshot) => {
-            // A cached snapshot may lack tools that are in the region.
-            if (snapshot.metadata.fromCache) return;
-            onTools(parseTools(snapshot));
-            resolve();
-            onChange();
-          },
+          handleSnapshot,
           onError,
         );
         signal.addEventListener("abort", () => {
           unsubscribe();
-          reject(abortError);
+          reject(new Error(ABORT_MESSAGE));
         });
       }),
   };

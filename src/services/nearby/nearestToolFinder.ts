@@ -22,6 +22,8 @@ export interface NearestToolsRequest {
   initialRadiusKm: number;
   /** Applies the conditions that the source cannot. */
   isAccepted: (tool: Tool) => boolean;
+  /** Whether to read a region that counts as empty, in order to hear of new tools in it. */
+  watchesEmptyRegions: boolean;
 }
 
 export interface NearestTools {
@@ -66,7 +68,7 @@ export class NearestToolFinder {
       const candidates = this.getCandidates();
       const last = candidates[count - 1];
       const boundKm = last?.distanceKm ?? this.request.radiusKm;
-      const blockingRegions = this.getRegionsBefore(boundKm, last?.tool.id);
+      const blockingRegions = this.getRegionsBefore(boundKm, last?.id);
       const coveredKm = this.extent?.radiusKm ?? -1;
       if (blockingRegions.length === 0 && coveredKm >= boundKm) {
         return { tools: candidates.slice(0, count), hasMore: last !== undefined };
@@ -167,7 +169,9 @@ export class NearestToolFinder {
 
   private async countRegion(unread: UnreadRegion): Promise<void> {
     unread.estimatedCount = await this.source.count(unread.region.box, REGION_MAX_COUNT);
-    if (unread.estimatedCount === 0 && !this.source.isLive) this.unreadRegions.delete(unread);
+    if (unread.estimatedCount === 0 && !this.request.watchesEmptyRegions) {
+      this.unreadRegions.delete(unread);
+    }
   }
 
   private async splitOrReadRegion(unread: UnreadRegion): Promise<void> {

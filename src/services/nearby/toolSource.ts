@@ -1,4 +1,4 @@
-import type { Tool } from "@domain/tools/tool";
+import type { Tool, ToolCategory } from "@domain/tools/tool";
 
 import type { Box } from "@domain/search/boxes";
 
@@ -11,9 +11,16 @@ export interface Region {
 
 /** The two queries that a nearest-first search makes, over tools that pass fixed filters. */
 export interface ToolSource {
-  /** Whether `read` keeps reporting changes after it resolves. */
-  isLive: boolean;
   count(box: Box, maxCount: number): Promise<number>;
-  /** Passes the first `maxCount` tools of `region` to `onTools`, then resolves. */
+  /** Passes the first `maxCount` tools of `region` to `onTools`, then again on each change. */
   read(region: Region, maxCount: number, onTools: (tools: Tool[]) => void): Promise<void>;
 }
+
+export interface ToolFilters {
+  category?: ToolCategory;
+  zip?: string;
+  /** Selects tools that have any of these search keys. */
+  searchKeys?: string[];
+}
+
+export type ToolSourceFactory = (filters: ToolFilters) => ToolSource;

@@ -1,0 +1,69 @@
+import type { ComponentType } from "react";
+import { View } from "react-native";
+
+import { formatDistance, type DistanceUnit } from "@domain/common/geo";
+import type { NearbyTool } from "@domain/search/nearestFirst";
+import { STATUS_LABELS } from "@domain/tools/labels";
+import { getPickupPoint } from "@domain/tools/tool";
+
+import type { MapViewProps } from "@/types/adapters";
+
+import { ToolStatusPill } from "../tools/ToolStatusPill";
+import { Photo } from "../ui/Photo";
+import { RatingLabel } from "../ui/RatingLabel";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+const MINI_MAP_RADIUS_KM = 0.6;
+
+interface SearchResultRowProps {
+  MapView: ComponentType<MapViewProps>;
+  tool: NearbyTool;
+  distanceUnit: DistanceUnit;
+  onPress: () => void;
+}
+
+export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: SearchResultRowProps) {
+  const point = getPickupPoint(tool);
+  const distance = formatDistance(tool.distanceKm, distanceUnit);
+  return (
+    <Touchable
+      aria-label={`${tool.name}, ${STATUS_LABELS[tool.status]}, ${distance}, zip code ${tool.zip}`}
+      onPress={() => onPress()}
+      className="mb-3 min-h-28 flex-row overflow-hidden rounded-2xl border border-border bg-surface"
+    >
+      <Photo url={tool.photoUrls[0]} className="w-[27%]" />
+      <View className="flex-1 justify-center gap-1 px-2.5 py-2">
+        <Text variant="label" numberOfLines={2}>
+          {tool.name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {distance} · {tool.zip}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <ToolStatusPill status={tool.status} />
+          {tool.ownerRatingCount > 0 && (
+            <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
+          )}
+        </View>
+      </View>
+      <View className="w-[24%] overflow-hidden border-l border-border bg-subtle">
+        <MapView
+          isStatic
+          accessibilityLabel={`Pickup map for ${tool.name}`}
+          camera={{ center: point, radiusKm: MINI_MAP_RADIUS_KM }}
+          distanceUnit={distanceUnit}
+          pins={[
+            {
+              id: tool.id,
+              kind: "tool",
+              category: tool.category,
+              point,
+              accessibilityLabel: `Pickup point of ${tool.name}`,
+            },
+          ]}
+        />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,120 @@
+import type { Firestore } from "firebase/firestore";
+import { z } from "zod";
+
+import { LIMITS } from "@domain/limits";
+import type { NearbyTool } from "@domain/search/nearestFirst";
+import { splitWords } from "@domain/search/words";
+import { toolSchema } from "@domain/tools/tool";
+
+import type { Unsubscribe } from "@/types/adapters";
+
+import type { DataObserver, DataQuery } from "../core/dataQuery";
+import {
+  createBrowseFinder,
+  createSearchFinder,
+  type BrowseRequest,
+  type SearchRequest,
+} from "./finders";
+import { createFirestoreToolSource } from "./firestoreToolSource";
+import type { NearestToolFinder } from "./nearestToolFinder";
+import type { ToolSourceFactory } from "./toolSource";
+
+interface NearbyPages {
+  tools: NearbyTool[];
+  hasMore: boolean;
+  /** Extends the subscription by one page. Absent once no further page can be loaded. */
+  loadMore?: () => void;
+}
+
+export const BROWSE_KEY_PREFIX = "browse/";
+export const BROWSE_PAGE_SIZE = 30;
+
+export const cachedPageSchema = z.object({
+  tools: z.array(toolSchema.extend({ distanceKm: z.number() })),
+  hasMore: z.boolean(),
+});
+
+/** Reports the nearest tools, and again after each change among them. An error ends it. */
+function subscribeToNearest(
+  db: Firestore,
+  observer: DataObserver<NearbyPages>,
+  pageSize: number,
+  createFinder: (createSource: ToolSourceFactory) => NearestToolFinder | Promise<NearestToolFinder>,
+): Unsubscribe {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const pendingFinder = createFinder((filters) =>
+    createFirestoreToolSource(db, filters, {
+      signal,
+      onChange: enqueueUpdate,
+      onError: handleError,
+    }),
+  );
+  let count = pageSize;
+  let lastUpdate = Promise.resolve();
+  let isUpdateQueued = false;
+
+  function handleError(error: unknown) {
+    if (signal.aborted) return;
+    abortController.abort();
+    observer.onError(error);
+  }
+
+  async function runUpdate() {
+    const finder = await pendingFinder;
+    isUpdateQueued = false;
+    const { tools, hasMore } = await finder.findNearest(count);
+    if (signal.aborted || isUpdateQueued) return;
+    const loadMore = () => {
+      count = Math.max(count, tools.length + pageSize);
+      enqueueUpdate();
+    };
+    observer.onData({ tools, hasMore, ...(tools.length === count && { loadMore }) }, true);
+  }
+
+  function enqueueUpdate() {
+    if (isUpdateQueued) return;
+    isUpdateQueued = true;
+    lastUpdate = lastUpdate.then(runUpdate).catch(handleError);
+  }
+
+  enqueueUpdate();
+  return () => abortController.abort();
+}
+
+export function createBrowseQuery(request: BrowseRequest): DataQuery<NearbyPages> {
+  const { center, radiusKm, category, blockedIds } = request;
+  return {
+    key:
+      BROWSE_KEY_PREFIX + [center.lat, center.lng, radiusKm, category, blockedIds.length].join("/"),
+    cache: {
+      schema: cachedPageSchema,
+      trim: ({ tools }) => ({
+        tools: tools.slice(0, BROWSE_PAGE_SIZE),
+        hasMore: tools.length >= BROWSE_PAGE_SIZE,
+      }),
+    },
+    subscribe: (db, observer) =>
+      subscribeToNearest(db, observer, BROWSE_PAGE_SIZE, (createSource) =>
+        createBrowseFinder(createSource, request),
+      ),
+  };
+}
+
+/** Not cached, since each pan of the map would add an entry. */
+export function createMapAreaQuery(request: BrowseRequest): DataQuery<NearbyPages> {
+  const { key, subscribe } = createBrowseQuery(request);
+  return { key: `map/${key}`, subscribe };
+}
+
+/** `request.text` must pass `isSearchable`. */
+export function createSearchQuery(request: SearchRequest): DataQuery<NearbyPages> {
+  const { center, zip, text, blockedIds } = request;
+  return {
+    key: ["search", center.lat, center.lng, zip, blockedIds.length, ...splitWords(text)].join(" "),
+    subscribe: (db, observer) =>
+      subscribeToNearest(db, observer, LIMITS.searchResultMaxCount, (createSource) =>
+        createSearchFinder(createSource, request),
+      ),
+  };
+}
