@@ -1,0 +1,129 @@
+import { range } from "es-toolkit";
+
+import { expect, getButton, getField, getText, test } from "../support/browser";
+import { createToolsAround, getToolButton, scrollUntilVisible } from "../support/discovery";
+import { completeHandoff, createLoan } from "../support/loans";
+import { createMember } from "../support/members";
+import { reserveNeighborhood } from "../support/neighborhoods";
+import { createTool } from "../support/tools";
+
+async function createToolInAnotherZip(server, name) {
+  const neighborhood = await reserveNeighborhood(server.db);
+  await createTool(server, await createMember({ ...server, neighborhood }), { name });
+  return neighborhood.zip;
+}
+
+async function openSearch(server, openApp, text) {
+  const page = await openApp(await createMember(server));
+  await getButton(page, "Search tools").click();
+  await getField(page, "Search tools").fill(text);
+  return page;
+}
+
+test("check 7: a search from another zip code shows the tool's zip code and pin", async ({
+  server,
+  openApp,
+}) => {
+  await createToolsAround(server, [{ name: "Leaf Rake", distanceKm: 0.5 }]);
+  const zip = await createToolInAnotherZip(server, "Orbital Sander");
+
+  const page = await openSearch(server, openApp, "sand");
+
+  const result = getToolButton(page, "Orbital Sander").filter({ hasText: zip });
+  await expect(result).toContainText(/\d km/);
+  await expect(result.getByLabel("Pickup point of Orbital Sander")).toBeVisible();
+});
+
+test("the zip filter keeps only that zip code's matches", async ({ server, openApp }) => {
+  await createToolsAround(server, [{ name: "Near Spokeshave", distanceKm: 0.5 }]);
+  const zip = await createToolInAnotherZip(server, "Far Spokeshave");
+  const page = await openSearch(server, openApp, "SPOKESHAVES");
+  await expect(getText(page, "2 matches")).toBeVisible();
+
+  await getButton(page, "Filter by zip code").click();
+  await getField(page, "Zip code").fill(zip);
+
+  await expect(getText(page, `1 match in ${zip}`)).toBeVisible();
+  await expect(getToolButton(page, "Far Spokeshave")).toBeVisible();
+});
+
+test("a typo offers a spelling, which becomes a recent search", async ({ server, openApp }) => {
+  await createToolsAround(server, [{ name: "Dethatcher", distanceKm: 1 }]);
+  const page = await openSearch(server, openApp, "dethacher");
+
+  await getButton(page, "Did you mean “dethatcher”?").click();
+  await expect(getToolButton(page, "Dethatcher")).toBeVisible();
+
+  await getButton(page, "Clear search").click();
+  await expect(getButton(page, "dethatcher")).toBeVisible();
+});
+
+test("fifty mini-maps take no gestures, and each recycled row shows its own pin", async ({
+  server,
+  openApp,
+}) => {
+  await createToolsAround(
+    server,
+    range(1, 52).map((rank) => ({
+      name: `Adze ${rank}`,
+      distanceKm: rank / 10,
+      bearing: rank * 70,
+    })),
+  );
+  const page = await openSearch(server, openApp, "adze");
+  await expect(getText(page, "Nearest 50 matches")).toBeVisible();
+
+  for (const [name, deltaY] of [
+    ["Adze 50", 2000],
+    ["Adze 1", -2000],
+  ]) {
+    const row = getToolButton(page, name);
+    await scrollUntilVisible(page, row, deltaY);
+    await expect(row.getByLabel(`Pickup point of ${name}`, { exact: true })).toBeInViewport();
+    expect(await page.getByLabel(/^Pickup map for/).count()).toBeLessThan(25);
+  }
+
+  await page.getByLabel("Pickup map for Adze 1", { exact: true }).click({ force: true });
+  await expect(getButton(page, "List a tool to unlock")).toBeVisible();
+});
+
+test("extra 6: a member who saves a tool hears when it is back", async ({ server, openApp }) => {
+  const loan = await createLoan(server, { state: "active" });
+  const page = await openApp(await createMember(server));
+  await getToolButton(page, "Cordless Drill, On loan").click();
+  await getButton(page, "Save for later").click();
+  await expect(getButton(page, "Remove from saved")).toBeVisible();
+  await getButton(page, "Back").click();
+
+  await completeHandoff(server, loan, "return");
+
+  await expect(getToolButton(page, "Cordless Drill, Available")).toBeVisible();
+  await page.goto("/notifications");
+  await expect(getText(page, "Cordless Drill is back")).toHaveCount(1);
+});
+
+test("extra 6: a member who saves a search hears of a new match", async ({ server, openApp }) => {
+  const page = await openSearch(server, openApp, "log splitter");
+  await getButton(page, "Tell me when one is listed").click();
+  await expect(getText(page, "Search saved")).toBeVisible();
+
+  await createToolsAround(server, [{ name: "Wood Splitter", distanceKm: 2 }]);
+
+  await page.goto("/notifications");
+  await expect(getText(page, "New match for “log splitter”")).toHaveCount(1);
+});
+
+test("extra 6: saved tools and searches are removed in the Garage", async ({ server, openApp }) => {
+  const { tools } = await createToolsAround(server, [{ name: "Tiller", distanceKm: 1 }]);
+  const member = await createMember(server);
+  await server.runCommand(member, "addSavedTool", { toolId: tools[0].id });
+  await server.runCommand(member, "addSavedSearch", { text: "scaffold" });
+  const page = await openApp(member, { path: "/garage" });
+  await page.getByRole("tab", { name: "Saved" }).click();
+
+  await getButton(page, "Remove saved search scaffold").click();
+  await getButton(page, "Remove Tiller from saved").click();
+
+  await expect(getText(page, "No saved tools yet")).toBeVisible();
+  await expect(getText(page, "“scaffold”")).toBeHidden();
+});
