@@ -108,10 +108,14 @@ test("Search equals brute force", async () => {
   );
 });
 
-test("a pile of 5,000 tools on one point costs under 250 reads", async () => {
-  const database = createDatabase(CITY_CENTER, [{ distanceKm: 1, bearing: 40, toolCount: 5000 }]);
-  await createFinder(database).findNearest(30);
-  expect(database.usage.readCount).toBeLessThan(250);
+test("the cost of a pile on one point does not grow with its size", async () => {
+  const readCounts = [];
+  for (const toolCount of [2000, 20_000]) {
+    const database = createDatabase(CITY_CENTER, [{ distanceKm: 1, bearing: 40, toolCount }]);
+    await createFinder(database).findNearest(30);
+    readCounts.push(database.usage.readCount);
+  }
+  expect(readCounts[1]).toBe(readCounts[0]);
 });
 
 test("asking again for the same count reads nothing", async () => {

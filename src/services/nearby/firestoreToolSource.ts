@@ -1,3 +1,4 @@
+import { invariant } from "es-toolkit";
 import {
   collection,
   documentId,
@@ -10,6 +11,7 @@ import {
   query,
   type QuerySnapshot,
   startAfter,
+  type Unsubscribe,
   where,
 } from "firebase/firestore";
 
@@ -19,14 +21,13 @@ import { toolSchema } from "@domain/tools/tool";
 import { parseSnapshot } from "../core/dataQuery";
 import type { Region, ToolFilters, ToolSource } from "./toolSource";
 
-interface SourceListener {
-  /** Stops every listener of the source. */
-  signal: AbortSignal;
+export interface SourceSubscription {
+  isClosed: boolean;
+  /** One entry for each listener that a source has opened. */
+  unsubscribes: Unsubscribe[];
   onChange: () => void;
   onError: (error: unknown) => void;
 }
-
-const ABORT_MESSAGE = "The tool source was aborted by its signal.";
 
 function createToolQuery(
   db: Firestore,
@@ -56,17 +57,19 @@ function createToolQuery(
 export function createFirestoreToolSource(
   db: Firestore,
   filters: ToolFilters,
-  { signal, onChange, onError }: SourceListener,
+  subscription: SourceSubscription,
 ): ToolSource {
+  const { unsubscribes, onChange, onError } = subscription;
+  const assertOpen = () => invariant(!subscription.isClosed, "The subscription is closed.");
   return {
     async count(box, maxCount) {
-      if (signal.aborted) throw new Error(ABORT_MESSAGE);
+      assertOpen();
       const snapshot = await getCountFromServer(createToolQuery(db, filters, { box }, maxCount));
       return snapshot.data().count;
     },
     read: (region, maxCount, onTools) =>
       new Promise((resolve, reject) => {
-        if (signal.aborted) throw new Error(ABORT_MESSAGE);
+        assertOpen();
         const handleSnapshot = ({ metadata, docs }: QuerySnapshot) => {
           // A cached snapshot may lack tools that are in the region.
           if (metadata.fromCache) return;
@@ -84,10 +87,7 @@ export function createFirestoreToolSource(
           handleSnapshot,
           onError,
         );
-        signal.addEventListener("abort", () => {
-          unsubscribe();
-          reject(new Error(ABORT_MESSAGE));
-        });
+        unsubscribes.push(unsubscribe);
       }),
   };
 }

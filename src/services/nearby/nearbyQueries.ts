@@ -15,7 +15,7 @@ import {
   type BrowseRequest,
   type SearchRequest,
 } from "./finders";
-import { createFirestoreToolSource } from "./firestoreToolSource";
+import { createFirestoreToolSource, type SourceSubscription } from "./firestoreToolSource";
 import type { NearestToolFinder } from "./nearestToolFinder";
 import type { ToolSourceFactory } from "./toolSource";
 
@@ -41,22 +41,27 @@ function subscribeToNearest(
   pageSize: number,
   createFinder: (createSource: ToolSourceFactory) => NearestToolFinder | Promise<NearestToolFinder>,
 ): Unsubscribe {
-  const abortController = new AbortController();
-  const { signal } = abortController;
+  const subscription: SourceSubscription = {
+    isClosed: false,
+    unsubscribes: [],
+    onChange: enqueueUpdate,
+    onError: handleError,
+  };
   const pendingFinder = createFinder((filters) =>
-    createFirestoreToolSource(db, filters, {
-      signal,
-      onChange: enqueueUpdate,
-      onError: handleError,
-    }),
+    createFirestoreToolSource(db, filters, subscription),
   );
   let count = pageSize;
   let lastUpdate = Promise.resolve();
   let isUpdateQueued = false;
 
+  function closeSubscription() {
+    subscription.isClosed = true;
+    for (const unsubscribe of subscription.unsubscribes.splice(0)) unsubscribe();
+  }
+
   function handleError(error: unknown) {
-    if (signal.aborted) return;
-    abortController.abort();
+    if (subscription.isClosed) return;
+    closeSubscription();
     observer.onError(error);
   }
 
@@ -64,7 +69,7 @@ function subscribeToNearest(
     const finder = await pendingFinder;
     isUpdateQueued = false;
     const { tools, hasMore } = await finder.findNearest(count);
-    if (signal.aborted || isUpdateQueued) return;
+    if (subscription.isClosed || isUpdateQueued) return;
     const loadMore = () => {
       count = Math.max(count, tools.length + pageSize);
       enqueueUpdate();
@@ -79,7 +84,7 @@ function subscribeToNearest(
   }
 
   enqueueUpdate();
-  return () => abortController.abort();
+  return closeSubscription;
 }
 
 export function createBrowseQuery(request: BrowseRequest): DataQuery<NearbyPages> {
