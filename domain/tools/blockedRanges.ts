@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 
-import { addLocalDays, areRangesOverlapping, type DateRange } from "../common/dates";
+import { addLocalDays, areRangesOverlapping, getLocalDate, type DateRange } from "../common/dates";
 import { DomainError } from "../common/errors";
 import {
   getEffectiveBookings,
@@ -8,6 +8,12 @@ import {
   isRangeFree,
   type ToolCalendar,
 } from "../loans/availability";
+
+/** The blocked ranges that have not ended. */
+export function getCurrentBlockedRanges(calendar: ToolCalendar, now: Date): DateRange[] {
+  const today = getLocalDate(now, calendar.timeZone);
+  return calendar.blockedRanges.filter(({ endDate }) => endDate >= today);
+}
 
 /** Returns why the owner cannot block `dates`, or null if they can. */
 export function getBlockDatesError(

@@ -10,7 +10,7 @@ import { LIMITS } from "../limits";
 import { createPublicTextSchema } from "../safety/publicText";
 import { toolCategorySchema, toolConditionSchema } from "./tool";
 
-const partsSchema = z
+export const partsSchema = z
   .array(
     createPublicTextSchema({
       maxLength: LIMITS.toolPartMaxLength,

@@ -22,6 +22,7 @@ export function usePhotoDraft(options: PhotoDraftOptions) {
 
   return {
     ...state,
+    wasStored: draft.wasStored,
     isFull: state.photos.length >= options.maxCount,
     addFiles: (uris: string[]) => draft.addFiles(uris),
     pickPhotos: (source: PhotoSource) => draft.pickPhotos(source).catch(showErrorToast),

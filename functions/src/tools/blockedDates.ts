@@ -1,8 +1,13 @@
-import { getLocalDate, type DateRange } from "@domain/common/dates";
+import type { DateRange } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
 import { getToolPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
-import { addDateRange, getBlockDatesError, subtractDateRange } from "@domain/tools/blockedRanges";
+import {
+  addDateRange,
+  getBlockDatesError,
+  getCurrentBlockedRanges,
+  subtractDateRange,
+} from "@domain/tools/blockedRanges";
 import type { Tool } from "@domain/tools/tool";
 
 import { consumeRateLimit } from "../core/rateLimit";
@@ -25,8 +30,7 @@ export const unblockToolDates: CommandHandler<"unblockToolDates"> = async (conte
 
 async function saveBlockedRanges(context: MemberContext, tool: Tool, ranges: DateRange[]) {
   const { transaction, member, now } = context;
-  const today = getLocalDate(now, tool.timeZone);
-  const blockedRanges = ranges.filter(({ endDate }) => endDate >= today);
+  const blockedRanges = getCurrentBlockedRanges({ ...tool, blockedRanges: ranges }, now);
   if (blockedRanges.length > LIMITS.toolBlockedRangeMaxCount) {
     throw new DomainError(
       "resource-exhausted",

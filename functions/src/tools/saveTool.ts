@@ -8,6 +8,8 @@ import { getHomePoint, type Account } from "@domain/members/account";
 import { getSearchFields } from "@domain/search/keys";
 import { getPickupPoint, getStatusFields, type Tool } from "@domain/tools/tool";
 
+import { listingAlertsJob } from "../alerts/savedSearches";
+import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
 import type { CommandHandler, MemberContext } from "../core/serverModule";
 import { updateLoanPickupDirections } from "../loans/toolLifecycle";
@@ -30,10 +32,11 @@ export const saveTool: CommandHandler<"saveTool"> = async (context, input) => {
   });
 
   const toolId = storedToolId ?? db.collection("tools").doc().id;
+  const locationFields = await getChangedLocationFields(context, account, storedTool, pickup);
   const fields = {
     ...details,
     ...getSearchFields(input.name),
-    ...(await getChangedLocationFields(context, account, storedTool, pickup)),
+    ...locationFields,
     parts: parts ?? storedTool?.parts ?? [],
     updatedAt: now,
   };
@@ -55,10 +58,13 @@ export const saveTool: CommandHandler<"saveTool"> = async (context, input) => {
     savePickupDirections(context, toolId, pickupDirections);
     if (storedTool) await updateLoanPickupDirections(context, toolId, pickupDirections);
   }
+  if (locationFields || input.name !== storedTool?.name) {
+    enqueueJob(context, listingAlertsJob, { toolId });
+  }
   return { toolId };
 };
 
-/** An unmoved pin keeps its zip code and stays valid after its owner has moved far away. */
+/** Null for an unmoved pin, which keeps its zip code and stays valid after its owner moves away. */
 async function getChangedLocationFields(
   { member }: MemberContext,
   account: Account,
@@ -67,7 +73,7 @@ async function getChangedLocationFields(
 ) {
   const storedPickup = storedTool && getPickupPoint(storedTool);
   const pickup = requestedPickup ?? storedPickup ?? account.publicPoint;
-  if (isEqual(pickup, storedPickup)) return {};
+  if (isEqual(pickup, storedPickup)) return null;
   if (getDistanceKm(pickup, getHomePoint(account)) > LIMITS.pickupMaxDistanceKm) {
     const message = `Choose a pickup point within ${LIMITS.pickupMaxDistanceKm} km of your home.`;
     throw new DomainError("invalid-argument", message, "pickup");

@@ -2,6 +2,9 @@ import { DomainError } from "@domain/common/errors";
 import { getToolPath } from "@domain/common/paths";
 import { getStatusFields } from "@domain/tools/tool";
 
+import { listingAlertsJob } from "../alerts/savedSearches";
+import { toolBackAlertsJob } from "../alerts/savedTools";
+import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
 import type { CommandHandler } from "../core/serverModule";
 import { readOwnTool } from "./readOwnTool";
@@ -21,5 +24,9 @@ export const setToolPaused: CommandHandler<"setToolPaused"> = async (context, in
     ...getStatusFields(input.paused ? "paused" : listedStatus),
     updatedAt: context.now,
   });
+  if (tool.status === "paused" && !input.paused) {
+    enqueueJob(context, listingAlertsJob, { toolId: tool.id });
+    enqueueJob(context, toolBackAlertsJob, { toolId: tool.id });
+  }
   return {};
 };

@@ -1,3 +1,41 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { StatTile } from "@/components/ui/StatTile";
+import { Text } from "@/components/ui/Text";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
+
+import { NeighborList } from "../tools/garage/NeighborList";
+import { OwnToolList } from "../tools/garage/OwnToolList";
+
+const SECTION_LISTS = { tools: OwnToolList, neighbors: NeighborList };
+
+const SECTION_OPTIONS = [
+  { value: "tools", label: "My tools" },
+  { value: "neighbors", label: "Neighbors" },
+] as const;
+
 export function GarageScreen() {
-  return null;
+  const { member } = useCurrentMember();
+  const [section, setSection] = useState<keyof typeof SECTION_LISTS>("tools");
+  const SectionList = SECTION_LISTS[section];
+
+  return (
+    <SectionList
+      header={
+        <View className="gap-3 pb-3">
+          <Text role="heading" variant="title">
+            Garage
+          </Text>
+          <View className="flex-row gap-2">
+            <StatTile value={member.toolCount} label="Listed" />
+            <StatTile value={member.lentCount} label="Lent" />
+            <StatTile value={member.borrowedCount} label="Borrowed" />
+          </View>
+          <SegmentedControl options={SECTION_OPTIONS} value={section} onChange={setSection} />
+        </View>
+      }
+    />
+  );
 }

@@ -55,7 +55,8 @@ export function useToolPhotoUploads(photos: DraftPhoto[]) {
     getUrl,
     getUploadState,
     discardUpload,
-    retryUpload: (photo: DraftPhoto) => queryClient.prefetchQuery(createUploadQuery(photo)),
+    retryUploads: () =>
+      Promise.all(photos.map((photo) => queryClient.prefetchQuery(createUploadQuery(photo)))),
     /** Waits for the running uploads and retries the failed ones. */
     waitForUrls: () =>
       Promise.all(photos.map((photo) => queryClient.fetchQuery(createUploadQuery(photo)))),

@@ -36,6 +36,8 @@ export class PhotoDraft {
     isPicking: false,
     isCameraDenied: false,
   }));
+  /** Whether a stored draft existed when this object was created. */
+  readonly wasStored: boolean;
   private readonly storageKey: string;
   private readonly directory: string;
 
@@ -46,6 +48,7 @@ export class PhotoDraft {
   ) {
     this.storageKey = `photoDrafts/${options.key}`;
     this.directory = `${session.uid}/${this.storageKey}`;
+    this.wasStored = Boolean(this.readStoredPhotos()?.length);
   }
 
   private get photos(): DraftPhoto[] {
@@ -57,8 +60,7 @@ export class PhotoDraft {
     const { storage } = this.session;
     const { key, initialUrls = [] } = this.options;
     const storedPhotos =
-      storage.read(this.storageKey, z.array(storedPhotoSchema)) ??
-      initialUrls.map((url) => ({ id: url, isLocal: false }));
+      this.readStoredPhotos() ?? initialUrls.map((url) => ({ id: url, isLocal: false }));
     const photos = await Promise.all(storedPhotos.map((photo) => this.resolvePhoto(photo)));
     this.store.setState({ photos: compact(photos), isRestored: true });
 
@@ -109,6 +111,10 @@ export class PhotoDraft {
     this.store.setState({ photos: [] });
     await this.session.storage.remove(this.storageKey);
     await this.adapters.fileStorage.deleteDirectory(this.directory);
+  }
+
+  private readStoredPhotos(): StoredPhoto[] | undefined {
+    return this.session.storage.read(this.storageKey, z.array(storedPhotoSchema));
   }
 
   /** Resolves to null when the photo's file is gone. */

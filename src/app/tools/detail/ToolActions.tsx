@@ -1,0 +1,48 @@
+import { View } from "react-native";
+
+import { isBorrowingUnlocked } from "@domain/members/member";
+import type { Tool } from "@domain/tools/tool";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
+
+import { useAppNavigation } from "../../navigation/stack";
+
+export function ToolActions({ tool: { id: toolId, ownerId } }: { tool: Tool }) {
+  const navigation = useAppNavigation();
+  const { member, account } = useCurrentMember();
+
+  if (ownerId === member.id) {
+    return (
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Block dates"
+          variant="secondary"
+          onPress={() => navigation.navigate("BlockDates", { toolId })}
+          className="grow"
+        />
+        <Button
+          label="Edit tool"
+          onPress={() => navigation.navigate("ToolEditor", { toolId })}
+          className="grow"
+        />
+      </View>
+    );
+  }
+  if (account.blockedIds.includes(ownerId)) {
+    return (
+      <Banner tone="neutral" message="You blocked this tool's owner, so you can't request it." />
+    );
+  }
+  if (!isBorrowingUnlocked(member)) {
+    return (
+      <Button
+        label="List a tool to unlock"
+        icon="lock-closed"
+        onPress={() => navigation.navigate("ToolEditor", { returnToToolId: toolId })}
+      />
+    );
+  }
+  return <Button label="Request" onPress={() => navigation.navigate("RequestForm", { toolId })} />;
+}

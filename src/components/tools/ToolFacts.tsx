@@ -1,0 +1,34 @@
+import { View } from "react-native";
+
+import { CATEGORY_LABELS, CONDITION_LABELS } from "@domain/tools/labels";
+import type { Tool } from "@domain/tools/tool";
+
+import { Pill } from "../ui/Pill";
+import { Section } from "../ui/Section";
+import { StatTile } from "../ui/StatTile";
+import { Text } from "../ui/Text";
+
+export function ToolFacts({ tool }: { tool: Tool }) {
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <StatTile value={CATEGORY_LABELS[tool.category]} label="Category" />
+        <StatTile value={CONDITION_LABELS[tool.condition]} label="Condition" />
+      </View>
+      {tool.description !== "" && (
+        <Section title="About this tool">
+          <Text selectable>{tool.description}</Text>
+        </Section>
+      )}
+      {tool.parts.length > 0 && (
+        <Section title="Comes with">
+          <View className="flex-row flex-wrap gap-2">
+            {tool.parts.map((part) => (
+              <Pill key={part} label={part} tone="success" icon="checkmark" />
+            ))}
+          </View>
+        </Section>
+      )}
+    </>
+  );
+}
