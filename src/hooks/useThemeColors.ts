@@ -1,7 +1,17 @@
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 
 import { THEME_COLORS, type ThemeColors } from "@/constants/theme";
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getThemeColors(): ThemeColors {
+  return Appearance.getColorScheme() === "dark" ? THEME_COLORS.dark : THEME_COLORS.light;
+}
+
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === "dark" ? THEME_COLORS.dark : THEME_COLORS.light;
+  return useSyncExternalStore(subscribeToAppearance, getThemeColors);
 }
