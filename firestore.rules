@@ -26,8 +26,12 @@ service cloud.firestore {
       return isCaller(uid) && isActiveMember();
     }
 
+    function includesCaller(uids) {
+      return isActiveMember() && request.auth.uid in uids;
+    }
+
     function isParticipant(conversation) {
-      return isActiveMember() && request.auth.uid in conversation.participantIds;
+      return includesCaller(conversation.participantIds);
     }
 
     function isText(value, maxLength) {
@@ -95,14 +99,18 @@ service cloud.firestore {
       allow get: if isActiveMember() && (resource == null || isCaller(resource.data.ownerId));
     }
 
+    // A query passes only if its filter implies a clause, so each field that one filters on has its
+    // own. All of these fields hold participants only.
     match /loans/{loanId} {
       allow read: if isParticipant(resource.data)
         || isOwner(resource.data.lenderId)
-        || isOwner(resource.data.borrowerId);
+        || isOwner(resource.data.borrowerId)
+        || includesCaller(resource.data.unreadBy)
+        || includesCaller(resource.data.awaitedIds);
     }
 
     match /threads/{threadId} {
-      allow read: if isParticipant(resource.data);
+      allow read: if isParticipant(resource.data) || includesCaller(resource.data.unreadBy);
     }
 
     match /{collection}/{conversationId}/messages/{messageId} {

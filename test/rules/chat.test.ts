@@ -30,10 +30,11 @@ describe("a thread", () => {
   test("is read by its participants", () =>
     expectAllowedOnlyFor(PARTICIPANTS, (db) => getDoc(doc(db, "threads/conversation"))));
 
-  test("is listed by a participant", () =>
+  test.each(["participantIds", "unreadBy"])("is listed by a member of its %s", (field) =>
     expectAllowedOnlyFor(["owner"], (db) =>
-      getDocs(query(collection(db, "threads"), where("participantIds", "array-contains", "owner"))),
-    ));
+      getDocs(query(collection(db, "threads"), where(field, "array-contains", "owner"))),
+    ),
+  );
 
   test("cannot be created", () =>
     expectDenied((db) => setDoc(doc(db, "threads/new"), { participantIds: PARTICIPANTS })));

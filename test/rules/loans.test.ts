@@ -39,6 +39,8 @@ describe("a loan", () => {
     ["lenderId", "==", "owner"],
     ["borrowerId", "==", "partner"],
     ["participantIds", "array-contains", "partner"],
+    ["unreadBy", "array-contains", "partner"],
+    ["awaitedIds", "array-contains", "owner"],
   ])("is listed with %s %s %s by that member", (field, operator, uid) =>
     expectAllowedOnlyFor([uid], (db) =>
       getDocs(query(collection(db, "loans"), where(field, operator, uid))),
