@@ -57,6 +57,11 @@ export function getPickupPoint(tool: Pick<Tool, "pickupLat" | "pickupLng">): Geo
   return { lat: tool.pickupLat, lng: tool.pickupLng };
 }
 
+/** The status of a tool that is not paused. */
+export function getListedStatus(bookings: Booking[]): ToolStatus {
+  return bookings.some(({ isActive }) => isActive) ? "onLoan" : "available";
+}
+
 /**
  * The fields to write for `status`. Queries filter on `isListed`, since one equality filter scans
  * one index range where `status in [...]` scans two.

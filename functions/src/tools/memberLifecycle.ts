@@ -17,7 +17,10 @@ import { getLocationFields, getOwnerFields } from "./derivedFields";
 
 const PAGE_SIZE = 50;
 
-async function* iterateToolIdPages({ db }: Server, ownerId: string): AsyncGenerator<string[]> {
+export async function* iterateToolIdPages(
+  { db }: Server,
+  ownerId: string,
+): AsyncGenerator<string[]> {
   const query = db.collection("tools").where("ownerId", "==", ownerId).select();
   for await (const page of iteratePages(query, PAGE_SIZE)) yield page.map(({ id }) => id);
 }

@@ -1,6 +1,6 @@
 import { DomainError } from "@domain/common/errors";
 import { getToolPath } from "@domain/common/paths";
-import { getStatusFields } from "@domain/tools/tool";
+import { getListedStatus, getStatusFields } from "@domain/tools/tool";
 
 import { listingAlertsJob } from "../alerts/savedSearches";
 import { toolBackAlertsJob } from "../alerts/savedTools";
@@ -18,10 +18,8 @@ export const setToolPaused: CommandHandler<"setToolPaused"> = async (context, in
     throw new DomainError("failed-precondition", "This tool is on loan. Pause it once it's back.");
   }
 
-  // A loan approved before the pause can be picked up during it.
-  const listedStatus = tool.bookings.some(({ isActive }) => isActive) ? "onLoan" : "available";
   context.transaction.update(getToolPath(tool.id), {
-    ...getStatusFields(input.paused ? "paused" : listedStatus),
+    ...getStatusFields(input.paused ? "paused" : getListedStatus(tool.bookings)),
     updatedAt: context.now,
   });
   if (tool.status === "paused" && !input.paused) {

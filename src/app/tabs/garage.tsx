@@ -1,22 +1,27 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { Button } from "@/components/ui/Button";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StatTile } from "@/components/ui/StatTile";
 import { Text } from "@/components/ui/Text";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 
+import { SavedSection } from "../discovery/SavedSection";
+import { useAppNavigation } from "../navigation/stack";
 import { NeighborList } from "../tools/garage/NeighborList";
 import { OwnToolList } from "../tools/garage/OwnToolList";
 
-const SECTION_LISTS = { tools: OwnToolList, neighbors: NeighborList };
+const SECTION_LISTS = { tools: OwnToolList, neighbors: NeighborList, saved: SavedSection };
 
 const SECTION_OPTIONS = [
   { value: "tools", label: "My tools" },
   { value: "neighbors", label: "Neighbors" },
+  { value: "saved", label: "Saved" },
 ] as const;
 
 export function GarageScreen() {
+  const navigation = useAppNavigation();
   const { member } = useCurrentMember();
   const [section, setSection] = useState<keyof typeof SECTION_LISTS>("tools");
   const SectionList = SECTION_LISTS[section];
@@ -25,9 +30,17 @@ export function GarageScreen() {
     <SectionList
       header={
         <View className="gap-3 pb-3">
-          <Text role="heading" variant="title">
-            Garage
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <Text role="heading" variant="title">
+              Garage
+            </Text>
+            <Button
+              label="Add tool"
+              icon="add"
+              size="small"
+              onPress={() => navigation.navigate("ToolEditor")}
+            />
+          </View>
           <View className="flex-row gap-2">
             <StatTile value={member.toolCount} label="Listed" />
             <StatTile value={member.lentCount} label="Lent" />

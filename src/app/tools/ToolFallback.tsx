@@ -16,7 +16,7 @@ export function ToolFallback({ query }: { query: QueryResult<unknown> }) {
         <EmptyState
           illustration="noTools"
           title="This tool isn't available"
-          message="Its owner has paused or removed it."
+          message="Its owner may have paused or removed it."
         >
           <Button
             label="Browse tools"

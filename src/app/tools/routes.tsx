@@ -12,7 +12,11 @@ export type ToolRoutes = {
 
 export const toolScreens = (
   <Stack.Group>
-    <Stack.Screen name="ToolDetail" component={ToolDetailScreen} options={{ title: "Tool" }} />
+    <Stack.Screen
+      name="ToolDetail"
+      component={ToolDetailScreen}
+      options={{ title: "Tool details" }}
+    />
     <Stack.Screen
       name="ToolEditor"
       component={ToolEditorScreen}

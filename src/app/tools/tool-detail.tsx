@@ -1,3 +1,4 @@
+import { useLayoutEffect } from "react";
 import { View } from "react-native";
 
 import { getStartDateBounds, getUnavailableRanges } from "@domain/loans/availability";
@@ -15,6 +16,7 @@ import { useTool } from "@/hooks/tools/useTools";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useNow } from "@/hooks/useNow";
 
+import { SaveToolButton } from "../discovery/SaveToolButton";
 import type { ScreenProps } from "../navigation/stack";
 import { OpenLoanLinks } from "./detail/OpenLoanLinks";
 import { OwnerRow } from "./detail/OwnerRow";
@@ -28,9 +30,15 @@ export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail"
   const now = useNow();
 
   const tool = toolQuery.data;
-  if (!tool) return <ToolFallback query={toolQuery} />;
-  const isOwner = tool.ownerId === member.id;
+  const isOwner = tool?.ownerId === member.id;
 
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => tool && !isOwner && <SaveToolButton tool={tool} />,
+    });
+  }, [navigation, tool, isOwner]);
+
+  if (!tool) return <ToolFallback query={toolQuery} />;
   return (
     <Screen
       key={tool.id}

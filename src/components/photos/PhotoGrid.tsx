@@ -61,7 +61,7 @@ export function PhotoGrid({
         {availableSources.map((source) => (
           <View
             key={source}
-            className={`p-1 ${photos.length === 0 ? "min-h-36 flex-1" : "min-h-24 w-[33.3%]"}`}
+            className={`p-1 ${photos.length === 0 ? "min-h-36 flex-1" : "w-[33.3%] grow"}`}
           >
             <Touchable
               aria-label={SOURCE_BUTTONS[source].label}

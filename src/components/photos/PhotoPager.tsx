@@ -50,8 +50,9 @@ export function PhotoPager({ urls, children }: PhotoPagerProps) {
         ))}
       </ScrollView>
       <View className="pointer-events-none absolute inset-x-0 bottom-0">
-        <LinearGradient colors={[`${scrim}00`, `${scrim}A6`, `${scrim}D9`]} locations={[0, 0.5, 1]}>
-          <View className="gap-1.5 p-4 pt-10">{children}</View>
+        <LinearGradient colors={[`${scrim}00`, `${scrim}8C`]} style={{ height: 48 }} />
+        <LinearGradient colors={[`${scrim}8C`, `${scrim}CC`]}>
+          <View className="gap-1.5 px-4 pb-4">{children}</View>
         </LinearGradient>
       </View>
       <View className="absolute right-3 top-3">

@@ -30,7 +30,8 @@ export function useToolEditor(options: ToolEditorOptions) {
   const { tool, onSaved } = options;
   const draftKey = `tool-${tool?.id ?? "new"}`;
   const [initialValues] = useState(options.initialValues);
-  const initialUrls = tool?.photoUrls ?? [];
+  const latestUrls = tool?.photoUrls ?? [];
+  const [initialUrls] = useState<string[]>(latestUrls);
 
   const saveTool = useCommand("saveTool", { storageKey: draftKey });
   const [storedValues, storeValues] = useStoredState(`${draftKey}/values`, toolDraftSchema);
@@ -71,6 +72,7 @@ export function useToolEditor(options: ToolEditorOptions) {
   const [coverPhoto] = photoDraft.photos;
   const suggestions = useToolSuggestions({
     draftKey,
+    photoId: coverPhoto?.id,
     photoUrl: !tool && coverPhoto ? uploads.getUrl(coverPhoto) : undefined,
     values,
     setValue: form.setValue,
@@ -93,8 +95,10 @@ export function useToolEditor(options: ToolEditorOptions) {
     photoDraft: { ...photoDraft, removePhoto },
     uploads,
     suggestions,
-    photoError: form.formState.isSubmitted ? photoError : undefined,
+    photoError: form.formState.isSubmitted && !saveTool.isSuccess ? photoError : undefined,
     hasChanges: hasChangedValues || (photoDraft.isRestored && !isEqual(photoIds, initialUrls)),
+    /** The tool has changed since the form was filled from it. */
+    isOutdated: !isEqual([initialValues, initialUrls], [options.initialValues, latestUrls]),
     isResumed,
     discardDraft,
   };

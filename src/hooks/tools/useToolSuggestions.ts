@@ -21,6 +21,8 @@ const appliedSuggestionSchema = suggestionSchema
 
 interface ToolSuggestionOptions {
   draftKey: string;
+  photoId: string | undefined;
+  /** Undefined until the photo is uploaded. */
   photoUrl: string | undefined;
   values: ToolDraft;
   setValue: UseFormSetValue<ToolDraft>;
@@ -38,6 +40,7 @@ function listGuesses({
 /** Fills the editor from the photo and from the catalog, and never replaces the member's input. */
 export function useToolSuggestions({
   draftKey,
+  photoId,
   photoUrl,
   values,
   setValue,
@@ -46,6 +49,9 @@ export function useToolSuggestions({
   const [applied, storeApplied] = useStoredState(`${draftKey}/suggestion`, appliedSuggestionSchema);
   const [completions, setCompletions] = useState<SuggestedTool[] | null>(null);
   const touchedFields = useRef(new Set<SuggestibleField>());
+
+  // Typed text is always kept. A focus protects an empty field only while the photo is processed.
+  useEffect(() => touchedFields.current.clear(), [photoId]);
 
   function isSuggested(field: SuggestibleField): boolean {
     return values[field] === applied?.[field];

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
@@ -48,7 +48,7 @@ export class PhotoDraft {
   ) {
     this.storageKey = `photoDrafts/${options.key}`;
     this.directory = `${session.uid}/${this.storageKey}`;
-    this.wasStored = Boolean(this.readStoredPhotos()?.length);
+    this.wasStored = this.readStoredPhotos() !== undefined;
   }
 
   private get photos(): DraftPhoto[] {
@@ -126,6 +126,10 @@ export class PhotoDraft {
 
   private savePhotos(photos: DraftPhoto[]): Promise<void> {
     this.store.setState({ photos });
+    const photoIds = photos.map(({ id }) => id);
+    if (isEqual(photoIds, this.options.initialUrls ?? [])) {
+      return this.session.storage.remove(this.storageKey);
+    }
     const storedPhotos = photos.map(({ id, isLocal }) => ({ id, isLocal }));
     return this.session.storage.write(this.storageKey, storedPhotos);
   }

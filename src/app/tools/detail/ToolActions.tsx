@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { isBorrowingUnlocked } from "@domain/members/member";
 import type { Tool } from "@domain/tools/tool";
 
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 
@@ -11,7 +10,7 @@ import { useAppNavigation } from "../../navigation/stack";
 
 export function ToolActions({ tool: { id: toolId, ownerId } }: { tool: Tool }) {
   const navigation = useAppNavigation();
-  const { member, account } = useCurrentMember();
+  const { member } = useCurrentMember();
 
   if (ownerId === member.id) {
     return (
@@ -28,11 +27,6 @@ export function ToolActions({ tool: { id: toolId, ownerId } }: { tool: Tool }) {
           className="grow"
         />
       </View>
-    );
-  }
-  if (account.blockedIds.includes(ownerId)) {
-    return (
-      <Banner tone="neutral" message="You blocked this tool's owner, so you can't request it." />
     );
   }
   if (!isBorrowingUnlocked(member)) {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useReducer, useState } from "react";
 
 import { createToolDraft } from "@domain/tools/form";
 import type { Tool } from "@domain/tools/tool";
@@ -13,7 +13,13 @@ import { useAppNavigation } from "../../navigation/stack";
 import { ToolFallback } from "../ToolFallback";
 import { ToolForm } from "./ToolForm";
 
-function EditToolForm({ tool, pickupDirections }: { tool: Tool; pickupDirections?: string }) {
+interface EditToolFormProps {
+  tool: Tool;
+  pickupDirections?: string;
+  onReload: () => void;
+}
+
+function EditToolForm({ tool, pickupDirections, onReload }: EditToolFormProps) {
   const navigation = useAppNavigation();
   const [isFinished, setIsFinished] = useState(false);
   const editor = useToolEditor({
@@ -24,6 +30,12 @@ function EditToolForm({ tool, pickupDirections }: { tool: Tool; pickupDirections
       setIsFinished(true);
     },
   });
+
+  // The form opens from the offline cache, which the server's answer may supersede.
+  const shouldReload = editor.isOutdated && !editor.hasChanges;
+  useEffect(() => {
+    if (shouldReload) onReload();
+  }, [shouldReload, onReload]);
 
   // An effect, so that the guard is released before the navigation.
   useEffect(() => {
@@ -46,8 +58,16 @@ function EditToolForm({ tool, pickupDirections }: { tool: Tool; pickupDirections
 export function EditTool({ toolId }: { toolId: string }) {
   const toolQuery = useTool(toolId);
   const directionsQuery = usePickupDirections(toolId);
+  const [formKey, reloadForm] = useReducer((key: number) => key + 1, 0);
 
   if (!toolQuery.data) return <ToolFallback query={toolQuery} />;
   if (directionsQuery.data === undefined) return <ToolFallback query={directionsQuery} />;
-  return <EditToolForm tool={toolQuery.data} pickupDirections={directionsQuery.data?.text} />;
+  return (
+    <EditToolForm
+      key={formKey}
+      onReload={reloadForm}
+      tool={toolQuery.data}
+      pickupDirections={directionsQuery.data?.text}
+    />
+  );
 }

@@ -30,7 +30,7 @@ export function PhotosField({ editor }: { editor: ToolEditor }) {
       <View className="flex-row items-center justify-between gap-2">
         <Text variant="caption" color="muted" className="shrink">
           {photos.length === 0
-            ? `Start with a photo of the tool on its own. You can add up to ${LIMITS.toolPhotoMaxCount}.`
+            ? "Start with a photo of the tool on its own."
             : `${photos.length} of ${LIMITS.toolPhotoMaxCount} photos`}
         </Text>
         {photos.length > 1 && (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 
 import type { Tool } from "@domain/tools/tool";
 
@@ -75,16 +74,12 @@ export function OwnToolList({ header }: { header: ReactElement }) {
         ListHeaderComponent={
           <>
             {header}
-            <View className="gap-3 pb-3">
-              <Button
-                label="Add tool"
-                icon="camera"
-                onPress={() => navigation.navigate("ToolEditor")}
+            {member.toolCount > 0 && (
+              <PushPermissionPrompt
+                reason="Hear right away when a neighbor asks to borrow."
+                className="mb-3"
               />
-              {member.toolCount > 0 && (
-                <PushPermissionPrompt reason="Hear right away when a neighbor asks to borrow." />
-              )}
-            </View>
+            )}
           </>
         }
         emptyState={
@@ -92,7 +87,13 @@ export function OwnToolList({ header }: { header: ReactElement }) {
             illustration="garage"
             title="Your garage is empty"
             message="List one tool to unlock borrowing. One photo is all it takes."
-          />
+          >
+            <Button
+              label="List your first tool"
+              variant="secondary"
+              onPress={() => navigation.navigate("ToolEditor")}
+            />
+          </EmptyState>
         }
       />
       {toolToDelete && (
