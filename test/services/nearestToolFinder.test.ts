@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import fc from "fast-check";
 
-import { FINDER_MAX_COUNT } from "@/services/nearby/nearestToolFinder";
+import { FINDER_MAX_COUNT, REGION_MAX_COUNT } from "@/services/nearby/nearestToolFinder";
 import { createBrowseFinder, createSearchFinder } from "@/services/nearby/finders";
 import { getDestinationPoint } from "@domain/common/geo";
 import { matchesSearch } from "@domain/search/query";
@@ -108,14 +108,10 @@ test("Search equals brute force", async () => {
   );
 });
 
-test("the cost of a pile on one point does not grow with its size", async () => {
-  const readCounts = [];
-  for (const toolCount of [2000, 20_000]) {
-    const database = createDatabase(CITY_CENTER, [{ distanceKm: 1, bearing: 40, toolCount }]);
-    await createFinder(database).findNearest(30);
-    readCounts.push(database.usage.readCount);
-  }
-  expect(readCounts[1]).toBe(readCounts[0]);
+test("only one page of a pile of 20,000 tools on one point is downloaded", async () => {
+  const database = createDatabase(CITY_CENTER, [{ distanceKm: 1, bearing: 40, toolCount: 20_000 }]);
+  await createFinder(database).findNearest(30);
+  expect(database.usage.documentCount).toBe(REGION_MAX_COUNT);
 });
 
 test("asking again for the same count reads nothing", async () => {
@@ -134,7 +130,7 @@ test("a third word that no tool has costs only counts", async () => {
     center: CITY_CENTER,
     blockedIds: [],
   });
-  expect(database.usage.readCount).toBeLessThan(30);
+  expect(database.usage.documentCount).toBe(0);
 });
 
 test("a finder that rejects nearly every tool stops at its limit with an exact prefix", async () => {

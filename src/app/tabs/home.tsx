@@ -14,6 +14,7 @@ import { BrowseMap } from "../discovery/BrowseMap";
 import { DistanceSheet } from "../discovery/DistanceSheet";
 import { UnlockBanner } from "../discovery/UnlockBanner";
 import { useAppNavigation } from "../navigation/stack";
+import { NearbySosList } from "../neighbors/NearbySosList";
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
@@ -44,6 +45,7 @@ export function HomeScreen() {
       {view === "list" ? (
         <BrowseList query={query} category={category} onPressTool={openTool}>
           {controls}
+          <NearbySosList />
           <UnlockBanner />
         </BrowseList>
       ) : (
