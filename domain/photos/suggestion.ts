@@ -18,7 +18,7 @@ export type SuggestedTool = z.infer<typeof suggestedToolSchema>;
  * confident, otherwise only a category, or none of them.
  */
 export const suggestionSchema = suggestedToolSchema.partial().extend({
-  /** The probability, from 0 to 1, of the name or else the category. 0 when both are absent. */
+  /** The best candidate's score, from 0 to 1. It is not a calibrated probability. */
   confidence: z.number(),
   /** Up to two other plausible tools, most probable first. May be present without a name. */
   alternatives: z.array(suggestedToolSchema),

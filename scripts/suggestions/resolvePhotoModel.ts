@@ -33,30 +33,37 @@ async function downloadModel({ url, sha256, cachePath }: ModelSource): Promise<v
   await rename(temporaryPath, cachePath);
 }
 
+type Environment = Record<string, string | undefined>;
+
+/** The absolute path at which the model file is, or will be once it is downloaded. */
+export function getPhotoModelPath(
+  environment: Environment = process.env,
+  source: ModelSource = PUBLISHED_MODEL,
+): string {
+  return path.resolve(environment.PHOTO_MODEL || source.cachePath);
+}
+
 /**
  * Returns the absolute path of the model file: `PHOTO_MODEL` if set, otherwise a cached download
  * from `PHOTO_MODEL_URL` or `source.url`. The error's message names the cause and the remedy.
  */
 export async function resolvePhotoModel(
-  environment: Record<string, string | undefined> = process.env,
+  environment: Environment = process.env,
   source: ModelSource = PUBLISHED_MODEL,
 ): Promise<string> {
-  if (environment.PHOTO_MODEL) {
-    const modelPath = path.resolve(environment.PHOTO_MODEL);
-    if (!existsSync(modelPath)) throw new Error(`PHOTO_MODEL names a missing file: ${modelPath}`);
-    return modelPath;
-  }
-
-  const cachePath = path.resolve(source.cachePath);
-  if (existsSync(cachePath)) return cachePath;
+  const modelPath = getPhotoModelPath(environment, source);
+  if (existsSync(modelPath)) return modelPath;
+  if (environment.PHOTO_MODEL) throw new Error(`PHOTO_MODEL names a missing file: ${modelPath}`);
 
   const url = environment.PHOTO_MODEL_URL || source.url;
-  await downloadModel({ url, sha256: source.sha256, cachePath }).catch((cause: Error) => {
-    throw new Error(
-      `Downloading the photo model from ${url} failed: ${cause.message}. ` +
-        "Set PHOTO_MODEL to a local copy, or PHOTO_MODEL_URL to a hosted one.",
-      { cause },
-    );
-  });
-  return cachePath;
+  await downloadModel({ url, sha256: source.sha256, cachePath: modelPath }).catch(
+    (cause: Error) => {
+      throw new Error(
+        `Downloading the photo model from ${url} failed: ${cause.message}. ` +
+          "Set PHOTO_MODEL to a local copy, or PHOTO_MODEL_URL to a hosted one.",
+        { cause },
+      );
+    },
+  );
+  return modelPath;
 }

@@ -1,0 +1,113 @@
+import { createHash } from "node:crypto";
+
+import { countBy, groupBy, meanBy, range, sortBy, uniqBy } from "es-toolkit";
+
+import { IMAGENET_INDEX_BY_KIND } from "@functions/suggestions/classifyImage";
+import { getHeadScores, NON_TOOL_KIND, type Head } from "@functions/suggestions/head";
+import {
+  addScaledVector,
+  getDirection,
+  getDotProduct,
+  getMeanVector,
+  type Vector,
+} from "@functions/suggestions/vectors";
+
+import { isRealPhoto, type Example } from "./pictures";
+
+/** The pictures of a rarer kind serve only as negatives. */
+const MIN_PICTURES_PER_KIND = 5;
+const PENALTY_PER_EXAMPLE = 0.025;
+const MIN_PENALTY = 0.25;
+const EPOCH_COUNT = 10;
+
+/** Below the product's 20% limit, since the backbone's own classes name a few more. */
+const UNKNOWN_KIND_MAX_NAMED_RATE = 0.17;
+
+interface Sample {
+  kind: string;
+  /** A unit vector. */
+  input: Vector;
+  penalty: number;
+}
+
+/** Ridge regression to 1 for `targetKind` and 0 for the rest, by dual coordinate descent. */
+function fitWeights(samples: Sample[], targetKind: string, dimension: number): Vector {
+  const weights = new Array<number>(dimension).fill(0);
+  const rows = samples.map((sample) => ({ ...sample, dual: 0 }));
+  for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
+    for (const row of rows) {
+      const residual = Number(row.kind === targetKind) - getDotProduct(weights, row.input);
+      const step = (residual - row.penalty * row.dual) / (1 + row.penalty);
+      row.dual += step;
+      addScaledVector(weights, row.input, step);
+    }
+  }
+  return weights;
+}
+
+export function getTrainableKinds(examples: Example[]): string[] {
+  return Object.entries(groupBy(examples, ({ kind }) => kind))
+    .filter(
+      ([, group]) => uniqBy(group, ({ fileName }) => fileName).length >= MIN_PICTURES_PER_KIND,
+    )
+    .map(([kind]) => kind);
+}
+
+/** Grows with `exampleCount`, which weighs kinds equally. Non-tools vary most and get the least. */
+function getRidgePenalty(kind: string, exampleCount: number): number {
+  if (kind === NON_TOOL_KIND) return MIN_PENALTY;
+  return Math.max(MIN_PENALTY, PENALTY_PER_EXAMPLE * exampleCount);
+}
+
+/** Coordinate descent converges fastest in a shuffled order; a hash makes that order repeatable. */
+function shuffleExamples(examples: Example[]): Example[] {
+  const keyed = examples.map((example) => ({
+    example,
+    key: createHash("sha256").update(example.fileName).digest("hex"),
+  }));
+  return sortBy(keyed, ["key"]).map(({ example }) => example);
+}
+
+function fitUncalibratedHead(examples: Example[]): Head {
+  const kinds = getTrainableKinds(examples);
+  const countByKind = countBy(examples, ({ kind }) => kind);
+  const meanEmbedding = getMeanVector(examples.map(({ embedding }) => embedding));
+  const samples = shuffleExamples(examples).map(({ kind, embedding }) => ({
+    kind,
+    input: getDirection(meanEmbedding, embedding),
+    penalty: getRidgePenalty(kind, countByKind[kind] ?? 0),
+  }));
+  const weightsByKind = Object.fromEntries(
+    kinds.map((kind) => [kind, fitWeights(samples, kind, meanEmbedding.length)]),
+  );
+  return { minScore: 0, meanEmbedding, weightsByKind };
+}
+
+/** The real tool photos by kind, without the kinds that the backbone knows regardless. */
+export function groupExcludablePhotos(examples: Example[]): Record<string, Example[]> {
+  const isExcludable = ({ kind }: Example) =>
+    kind !== NON_TOOL_KIND && !(kind in IMAGENET_INDEX_BY_KIND);
+  return groupBy(examples.filter(isRealPhoto).filter(isExcludable), ({ kind }) => kind);
+}
+
+/** Excludes each kind in turn, and returns the lowest score that few of its photos then reach. */
+function calibrateMinScore(examples: Example[]): number {
+  const topScoresPerKind = Object.entries(groupExcludablePhotos(examples))
+    .filter(([, photos]) => photos.length >= MIN_PICTURES_PER_KIND)
+    .map(([excludedKind, photos]) => {
+      const head = fitUncalibratedHead(examples.filter(({ kind }) => kind !== excludedKind));
+      return photos.map(({ embedding }) =>
+        Math.max(...Object.values(getHeadScores(head, embedding))),
+      );
+    });
+  const getNamedRate = (minScore: number) =>
+    meanBy(topScoresPerKind, (scores) => meanBy(scores, (score) => Number(score >= minScore)));
+
+  const minScores = range(100).map((percent) => percent / 100);
+  return minScores.find((minScore) => getNamedRate(minScore) <= UNKNOWN_KIND_MAX_NAMED_RATE) ?? 1;
+}
+
+/** Fits the weights and the naming threshold from `examples` alone. Deterministic. */
+export function trainHead(examples: Example[]): Head {
+  return { ...fitUncalibratedHead(examples), minScore: calibrateMinScore(examples) };
+}
