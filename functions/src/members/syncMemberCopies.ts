@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { syncAlertMemberCopies } from "../alerts/memberLifecycle";
 import { syncChatMemberCopies } from "../chat/memberLifecycle";
 import type { Job } from "../core/jobs";
 import { syncLoanMemberCopies } from "../loans/memberLifecycle";
@@ -15,5 +16,6 @@ export const syncMemberCopiesJob: Job<{ uid: string }> = {
     await syncLoanMemberCopies(server, uid);
     await syncChatMemberCopies(server, uid);
     await syncSosMemberCopies(server, uid);
+    await syncAlertMemberCopies(server, uid);
   },
 };

@@ -7,15 +7,19 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { useIsBlocked } from "@/hooks/neighbors/useIsBlocked";
 
 import { useAppNavigation } from "../navigation/stack";
+import { BlockDialog } from "../neighbors/BlockDialog";
 
 export function MemberMenu({ member }: { member: Member }) {
   const navigation = useAppNavigation();
-  const [isOpen, setIsOpen] = useState(false);
+  const isBlocked = useIsBlocked(member.id);
+  const [overlay, setOverlay] = useState<"menu" | "blockDialog" | null>(null);
+  const closeOverlay = () => setOverlay(null);
 
   function openReport() {
-    setIsOpen(false);
+    closeOverlay();
     navigation.navigate("Report", {
       targetType: "user",
       targetId: member.id,
@@ -28,18 +32,24 @@ export function MemberMenu({ member }: { member: Member }) {
       <IconButton
         icon="ellipsis-horizontal"
         label="More options"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOverlay("menu")}
         className="border border-border"
       />
-      <Sheet isVisible={isOpen} title={member.displayName} onClose={() => setIsOpen(false)}>
+      <Sheet isVisible={overlay === "menu"} title={member.displayName} onClose={closeOverlay}>
         <View>
           <ListRow
             title="Report"
             leading={<IconCircle icon="flag-outline" tone="warning" />}
             onPress={openReport}
           />
+          <ListRow
+            title={isBlocked ? "Unblock" : "Block"}
+            leading={<IconCircle icon="ban-outline" tone="danger" />}
+            onPress={() => setOverlay("blockDialog")}
+          />
         </View>
       </Sheet>
+      {overlay === "blockDialog" && <BlockDialog member={member} onClose={closeOverlay} />}
     </>
   );
 }

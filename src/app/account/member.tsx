@@ -9,6 +9,7 @@ import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { useMember } from "@/hooks/account/useMember";
 import { useOpenDirectThread } from "@/hooks/chat/useOpenDirectThread";
+import { useIsBlocked } from "@/hooks/neighbors/useIsBlocked";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 
 import type { ScreenProps } from "../navigation/stack";
@@ -18,7 +19,7 @@ import { ProfileContent } from "./ProfileContent";
 
 function NeighborProfile({ member }: { member: Member }) {
   const { openDirectThread, isOpening } = useOpenDirectThread();
-  const isBlocked = useCurrentMember().account.blockedIds.includes(member.id);
+  const isBlocked = useIsBlocked(member.id);
 
   return (
     <ProfileContent member={member} areToolsHidden={isBlocked}>
