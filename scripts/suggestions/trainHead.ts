@@ -12,13 +12,15 @@ import {
   type Vector,
 } from "@functions/suggestions/vectors";
 
-import { isRealPhoto, type Example } from "./pictures";
+import { getSource, isRealPhoto, type Example } from "./pictures";
 
 /** The pictures of a rarer kind serve only as negatives. */
 const MIN_PICTURES_PER_KIND = 5;
 const PENALTY_PER_EXAMPLE = 0.025;
 const MIN_PENALTY = 0.25;
 const EPOCH_COUNT = 10;
+/** A photo scores lower than the drawings that its kind was learned from; this compensates. */
+const DRAWN_TARGET = 1.3;
 
 /** Below the product's 20% limit, since the backbone's own classes name a few more. */
 const UNKNOWN_KIND_MAX_NAMED_RATE = 0.17;
@@ -27,16 +29,19 @@ interface Sample {
   kind: string;
   /** A unit vector. */
   input: Vector;
+  /** The output to fit for its own kind. */
+  target: number;
   penalty: number;
 }
 
-/** Ridge regression to 1 for `targetKind` and 0 for the rest, by dual coordinate descent. */
+/** Ridge regression of `targetKind` against the rest, by dual coordinate descent. */
 function fitWeights(samples: Sample[], targetKind: string, dimension: number): Vector {
-  const weights = new Array<number>(dimension).fill(0);
+  const weights = new Float64Array(dimension);
   const rows = samples.map((sample) => ({ ...sample, dual: 0 }));
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     for (const row of rows) {
-      const residual = Number(row.kind === targetKind) - getDotProduct(weights, row.input);
+      const expectedOutput = row.kind === targetKind ? row.target : 0;
+      const residual = expectedOutput - getDotProduct(weights, row.input);
       const step = (residual - row.penalty * row.dual) / (1 + row.penalty);
       row.dual += step;
       addScaledVector(weights, row.input, step);
@@ -72,8 +77,9 @@ function fitUncalibratedHead(examples: Example[]): Head {
   const kinds = getTrainableKinds(examples);
   const countByKind = countBy(examples, ({ kind }) => kind);
   const meanEmbedding = getMeanVector(examples.map(({ embedding }) => embedding));
-  const samples = shuffleExamples(examples).map(({ kind, embedding }) => ({
+  const samples = shuffleExamples(examples).map(({ kind, fileName, embedding }) => ({
     kind,
+    target: kind !== NON_TOOL_KIND && getSource(fileName) === "drawn" ? DRAWN_TARGET : 1,
     input: getDirection(meanEmbedding, embedding),
     penalty: getRidgePenalty(kind, countByKind[kind] ?? 0),
   }));

@@ -25,6 +25,7 @@ function getCenteredLogits(probabilities: number[]): Vector {
 
 /** Loads EfficientNet-Lite4 from the ONNX file at `modelPath`. */
 export async function loadBackbone(modelPath: string): Promise<FeatureExtractor> {
+  process.env.ORT_DISABLE_TELEMETRY = "1";
   const { default: sharp } = await import("sharp");
   const { InferenceSession, Tensor } = await import("onnxruntime-node");
   // The function has one vCPU, while the default thread count follows the host's cores.

@@ -21,8 +21,8 @@ export function getHeadScores(head: Head, embedding: Vector): Record<string, num
   const input = getDirection(head.meanEmbedding, embedding);
   const outputs = mapValues(head.weightsByKind, (weights) => getDotProduct(weights, input));
   const scores = mapValues(outputs, (output, kind) => {
-    const otherOutputs = Object.values(omit(outputs, [kind]));
-    return output - MARGIN_WEIGHT * Math.max(0, ...otherOutputs);
+    const otherOutputs = Object.values({ ...outputs, [kind]: 0 });
+    return output - MARGIN_WEIGHT * Math.max(...otherOutputs);
   });
   return omit(scores, [NON_TOOL_KIND]);
 }
