@@ -23,7 +23,7 @@ export function UnlockBanner() {
         <Text variant="label" color="warning">
           Lend one, borrow any
         </Text>
-        <Text variant="small">Add your first tool to unlock borrowing.</Text>
+        <Text variant="small">Your first tool unlocks borrowing.</Text>
       </View>
       <Icon name="chevron-forward" size={18} color="warning" />
     </Touchable>

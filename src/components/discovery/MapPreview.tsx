@@ -4,11 +4,10 @@ import { formatDistance, type DistanceUnit } from "@domain/common/geo";
 import { formatCount } from "@domain/common/text";
 import type { NearbyTool } from "@domain/search/nearestFirst";
 
-import { ToolStatusPill } from "../tools/ToolStatusPill";
 import { ToolSummary } from "../tools/ToolSummary";
 import { IconButton } from "../ui/IconButton";
-import { RatingLabel } from "../ui/RatingLabel";
 import { Text } from "../ui/Text";
+import { ToolBadges } from "./ToolBadges";
 
 interface MapPreviewProps {
   tools: NearbyTool[];
@@ -40,10 +39,7 @@ export function MapPreview({ tools, distanceUnit, onPressTool, onClose }: MapPre
             <Text variant="caption" color="muted" numberOfLines={1}>
               {formatDistance(tool.distanceKm, distanceUnit)} · {tool.ownerName}
             </Text>
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              <ToolStatusPill status={tool.status} />
-              <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
-            </View>
+            <ToolBadges tool={tool} />
           </ToolSummary>
         )}
       />

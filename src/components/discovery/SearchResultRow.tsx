@@ -8,11 +8,10 @@ import { getPickupPoint } from "@domain/tools/tool";
 
 import type { MapViewProps } from "@/types/adapters";
 
-import { ToolStatusPill } from "../tools/ToolStatusPill";
 import { Photo } from "../ui/Photo";
-import { RatingLabel } from "../ui/RatingLabel";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { ToolBadges } from "./ToolBadges";
 
 const MINI_MAP_RADIUS_KM = 0.6;
 
@@ -38,14 +37,9 @@ export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: Search
           {tool.name}
         </Text>
         <Text variant="caption" color="muted">
-          {distance} · {tool.zip}
+          {distance} · Zip&nbsp;{tool.zip}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <ToolStatusPill status={tool.status} />
-          {tool.ownerRatingCount > 0 && (
-            <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
-          )}
-        </View>
+        <ToolBadges tool={tool} />
       </View>
       <View className="w-[24%] overflow-hidden border-l border-border bg-subtle">
         <MapView

@@ -2,15 +2,14 @@ import { useState } from "react";
 
 import type { NearbyTool } from "@domain/search/nearestFirst";
 
-import { useSession } from "@/context/SessionContext";
 import { useLiveQuery } from "@/context/useLiveQuery";
-import { filterBrowseTools, readCachedTools } from "@/services/nearby/cachedTools";
+import { filterBrowseTools } from "@/services/nearby/cachedTools";
 import type { BrowseRequest } from "@/services/nearby/finders";
 import { createBrowseQuery, createMapAreaQuery } from "@/services/nearby/nearbyQueries";
 import type { PagedQueryResult } from "@/types/data";
 
 import { useCurrentMember } from "../useCurrentMember";
-import { useIsOnline } from "../useIsOnline";
+import { useOfflineTools } from "./useOfflineTools";
 
 export type BrowseArea = Omit<BrowseRequest, "blockedIds">;
 
@@ -24,21 +23,27 @@ function useAreaTools(
   area: BrowseArea | null,
   createQuery: typeof createBrowseQuery,
 ): NearbyToolsResult {
-  const { offlineCache } = useSession();
   const { blockedIds } = useCurrentMember().account;
-  const isOnline = useIsOnline();
+  const offlineTools = useOfflineTools();
   const { data: pages, ...result } = useLiveQuery(area && createQuery({ ...area, blockedIds }));
+  const [extendedPages, setExtendedPages] = useState<typeof pages>();
   const [previousTools, setPreviousTools] = useState<NearbyTool[]>([]);
   if (pages && pages.tools !== previousTools) setPreviousTools(pages.tools);
 
   /** The tools already on the phone that fit `area`, for as long as its query has no data. */
   function getFallbackTools(): NearbyTool[] | undefined {
     if (!area || result.status === "error") return undefined;
-    const tools = filterBrowseTools(isOnline ? previousTools : readCachedTools(offlineCache), {
+    const tools = filterBrowseTools(offlineTools ?? previousTools, {
       ...area,
       blockedIds,
     });
     return tools.length > 0 ? tools : undefined;
+  }
+
+  function loadMore() {
+    if (!pages?.loadMore || !result.isSynced) return;
+    setExtendedPages(pages);
+    pages.loadMore();
   }
 
   const tools = pages?.tools ?? getFallbackTools();
@@ -47,12 +52,11 @@ function useAreaTools(
     data: tools,
     status: tools ? "ready" : result.status,
     hasMore: pages?.hasMore ?? false,
-    isLoadingMore:
-      isOnline &&
-      tools !== undefined &&
-      (result.isSynced ? pages?.loadMore !== undefined : result.status === "loading"),
+    isLoadingMore: pages
+      ? pages === extendedPages && !offlineTools
+      : tools !== undefined && result.status === "loading",
     isTruncated: result.isSynced && pages?.hasMore === true && !pages.loadMore,
-    loadMore: () => pages?.loadMore?.(),
+    loadMore,
   };
 }
 
