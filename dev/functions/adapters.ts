@@ -2,6 +2,7 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import type { ServerAdapters } from "@functions/adapters";
 import { createFirestoreFileStore } from "@functions/media/fileStore";
+import { createPhotoClassifier } from "@functions/suggestions/photoClassifier";
 
 /** `npm run dev` prints new documents of this collection, and tests read them. */
 export const MAILBOX_COLLECTION = "devMailbox";
@@ -12,6 +13,7 @@ export function createDevServerAdapters(db: Firestore): ServerAdapters {
     fileStore: createFirestoreFileStore(db),
     mediaUrl: `${process.env.FUNCTIONS_URL}/media`,
     isExternalPhotoAllowed: (url) => process.env.MEDIA_STORE === "local" && !url.startsWith("http"),
+    photoClassifier: createPhotoClassifier(process.env.PHOTO_MODEL ?? ""),
     mailSender: {
       async send(mail) {
         await db.collection(MAILBOX_COLLECTION).add({ ...mail, sentAt: new Date() });

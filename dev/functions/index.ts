@@ -5,6 +5,7 @@ import { createDevServerAdapters } from "./adapters";
 export const {
   api,
   media,
+  suggestFromPhoto,
   reportCrash,
   requestResetCode,
   confirmReset,

@@ -4,6 +4,7 @@ import path from "node:path";
 
 import devConfig from "../../firebase.dev.json";
 import { buildFunctions } from "../../scripts/buildFunctions";
+import { getPhotoModelPath } from "../../scripts/suggestions/resolvePhotoModel";
 import {
   getAdminEnvironment,
   LOOPBACK_HOST,
@@ -64,9 +65,15 @@ export async function startEmulators(
       ...(dataDirectory ? ["--import", dataDirectory, "--export-on-exit"] : []),
     ],
     // With CI set, the CLI neither prompts nor fetches its message of the day.
-    env: { CI: "true", TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: "60" },
+    env: {
+      CI: "true",
+      TMPDIR: temporaryDirectory,
+      PHOTO_MODEL: getPhotoModelPath(),
+      FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+    },
     readyPattern: /All emulators ready/,
-    printPattern: /Unhandled error|Failed to load function|Your function was killed|Export failed/,
+    printPattern:
+      /Unhandled error|Failed to load function|Your function was killed|Export failed|suggestions are off/,
   });
 }
 

@@ -11,6 +11,7 @@ import { createServer, type Server } from "@functions/core/server";
 import { runScheduledTasks } from "@functions/dispatch/runScheduledTasks";
 
 import { getFunctionsBuildOptions } from "../../scripts/buildFunctions";
+import { resolvePhotoModel } from "../../scripts/suggestions/resolvePhotoModel";
 import { createDevServerAdapters, MAILBOX_COLLECTION } from "../functions/adapters";
 import { seedOnFirstRun } from "../seed";
 import { getEmail, MEMBER_KEYS, MEMBERS } from "../seed/members";
@@ -81,6 +82,10 @@ async function startDevEnvironment(): Promise<void> {
   // Stored photo URLs contain the host and port, so each address has its own data.
   const dataDirectory = path.join(CACHE_DIRECTORY, `data/${address.host}-${address.ports.app}`);
   await mkdir(dataDirectory, { recursive: true });
+
+  resolvePhotoModel().catch((error: Error) =>
+    console.warn(`Photo suggestions are off. ${error.message}`),
+  );
 
   console.log("Starting the Firebase emulators and Expo…");
   const emulators = await startEmulators(address, { dataDirectory });

@@ -14,6 +14,7 @@ import { createMediaFunction } from "./media/createMediaFunction";
 import { pushNotice } from "./notices/pushNotice";
 import { confirmReset } from "./passwordReset/confirmReset";
 import { requestResetCode } from "./passwordReset/requestResetCode";
+import { suggestFromPhoto } from "./suggestions/suggestFromPhoto";
 
 const BACKGROUND_TIMEOUT_SECONDS = 540;
 
@@ -25,6 +26,10 @@ export function createFunctions(createAdapters: AdapterFactory) {
   return {
     api: createCallable(getServer, runCommand, { memory: "512MiB" }),
     media: createMediaFunction(getServer),
+    suggestFromPhoto: createCallable(getServer, suggestFromPhoto, {
+      memory: "512MiB",
+      concurrency: 4,
+    }),
     reportCrash: createCallable(getServer, reportCrash),
     requestResetCode: createCallable(getServer, requestResetCode),
     confirmReset: createCallable(getServer, confirmReset),

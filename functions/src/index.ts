@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import { setGlobalOptions } from "firebase-functions/options";
 
 import { createDevicePushSender } from "./adapters/devicePushSender";
@@ -6,6 +8,7 @@ import type { AdapterFactory } from "./core/server";
 import { createFunctions } from "./createFunctions";
 import { createFirestoreFileStore } from "./media/fileStore";
 import { SECRETS, SETTINGS } from "./settings";
+import { createPhotoClassifier, DEPLOYED_MODEL_FILE_NAME } from "./suggestions/photoClassifier";
 
 setGlobalOptions({ region: "us-central1", secrets: Object.values(SECRETS) });
 
@@ -13,6 +16,7 @@ const createAdapters: AdapterFactory = (db) => ({
   fileStore: createFirestoreFileStore(db),
   mediaUrl: `${SETTINGS.functionsUrl.value()}/media`,
   isExternalPhotoAllowed: () => false,
+  photoClassifier: createPhotoClassifier(path.join(__dirname, DEPLOYED_MODEL_FILE_NAME)),
   mailSender: createSmtpMailSender({
     url: SECRETS.smtpUrl.value(),
     from: SETTINGS.mailFrom.value(),
@@ -29,6 +33,7 @@ const createAdapters: AdapterFactory = (db) => ({
 export const {
   api,
   media,
+  suggestFromPhoto,
   reportCrash,
   requestResetCode,
   confirmReset,

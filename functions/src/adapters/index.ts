@@ -1,4 +1,5 @@
 import type { MediaAdapters } from "../media/mediaAdapters";
+import type { PhotoClassifier } from "../suggestions/photoClassifier";
 import type { MailSender } from "./mailSender";
 import type { PushSender } from "./pushSender";
 
@@ -6,4 +7,5 @@ import type { PushSender } from "./pushSender";
 export interface ServerAdapters extends MediaAdapters {
   mailSender: MailSender;
   pushSender: PushSender;
+  photoClassifier: PhotoClassifier;
 }

@@ -6,6 +6,9 @@ import { loadBackbone, type FeatureExtractor } from "./backbone";
 import { classifyImage, EMPTY_SUGGESTION } from "./classifyImage";
 import trainedHead from "./trainedHead.json";
 
+/** The deploy build writes the model beside the bundle under this name. */
+export const DEPLOYED_MODEL_FILE_NAME = "photo-model.onnx";
+
 export interface PhotoClassifier {
   classify(jpeg: Buffer): Promise<Suggestion>;
 }
