@@ -88,7 +88,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         />
         <Text variant="caption" color="muted" className="text-center">
           Overfence {Constants.expoConfig?.version}
-          {"\n"}Zip codes from GeoNames (CC BY 4.0) and the US Census Bureau
+          {"\n"}Zip codes: GeoNames (CC BY 4.0), US Census
         </Text>
       </View>
     </Screen>

@@ -22,7 +22,7 @@ function TermsNotice() {
   return (
     <View>
       <Text variant="caption" color="muted" className="text-center">
-        By joining, you confirm that you are 18 or older and agree to our
+        By joining, you confirm you are 18+ and accept our
       </Text>
       <View className="flex-row flex-wrap justify-center">
         <Button

@@ -5,6 +5,7 @@ import { resetConfirmationSchema } from "@domain/members/credentials";
 
 import { AuthForm } from "@/components/account/AuthForm";
 import { NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from "@/components/account/fieldProps";
+import { FillerIllustration } from "@/components/account/FillerIllustration";
 import { PromptLink } from "@/components/account/PromptLink";
 import { FormField } from "@/components/ui/FormField";
 import { usePasswordReset } from "@/hooks/account/usePasswordReset";
@@ -28,7 +29,7 @@ function ResendCodeLink({ email }: { email: string }) {
 
   return (
     <PromptLink
-      prompt="No code? Check your spam, or"
+      prompt="Nothing in your inbox or spam?"
       label={remainingSeconds > 0 ? `Resend in ${remainingSeconds}s` : "Resend code"}
       isDisabled={remainingSeconds > 0}
       isLoading={resendCode.isPending}
@@ -75,6 +76,7 @@ export function NewPasswordScreen({ navigation, route }: ScreenProps<"NewPasswor
         label="New password"
         onSubmitEditing={submit}
       />
+      <FillerIllustration name="mail" />
       <ResendCodeLink email={email} />
     </AuthForm>
   );

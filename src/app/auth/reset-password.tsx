@@ -1,11 +1,9 @@
-import { View } from "react-native";
-
 import { LIMITS } from "@domain/limits";
 import { resetRequestSchema } from "@domain/members/credentials";
 
 import { AuthForm } from "@/components/account/AuthForm";
 import { EMAIL_FIELD_PROPS } from "@/components/account/fieldProps";
-import { Illustration } from "@/components/art/Illustration";
+import { FillerIllustration } from "@/components/account/FillerIllustration";
 import { FormField } from "@/components/ui/FormField";
 import { usePasswordReset } from "@/hooks/account/usePasswordReset";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
@@ -38,9 +36,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<"ResetPas
         returnKeyType="send"
         onSubmitEditing={submit}
       />
-      <View className="grow items-center justify-center">
-        <Illustration name="mail" />
-      </View>
+      <FillerIllustration name="mail" />
     </AuthForm>
   );
 }

@@ -8,6 +8,7 @@ import {
   NEXT_KEY_PROPS,
   PASSWORD_FIELD_PROPS,
 } from "@/components/account/fieldProps";
+import { FillerIllustration } from "@/components/account/FillerIllustration";
 import { PromptLink } from "@/components/account/PromptLink";
 import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
@@ -19,7 +20,9 @@ import type { ScreenProps } from "../navigation/stack";
 
 export function SignInScreen({ navigation, route: { params } }: ScreenProps<"SignIn">) {
   const signIn = useSignIn();
-  const isLoadingProfile = useAuthState().status === "loading";
+  const authState = useAuthState();
+  const isLoadingProfile = authState.status === "loading";
+  const isProfileOffline = isLoadingProfile && authState.query.status === "offline";
   const { control, getValues, reset, setFocus, submit, isSubmitting, submitError } = useSchemaForm({
     schema: signInSchema,
     defaultValues: { email: "", password: "" },
@@ -35,7 +38,7 @@ export function SignInScreen({ navigation, route: { params } }: ScreenProps<"Sig
       title="Welcome back"
       subtitle="See what's over the fence today."
       action={{ label: "Sign in", onPress: submit, isLoading: isSubmitting || isLoadingProfile }}
-      error={submitError}
+      error={isProfileOffline ? "No connection. We'll continue as soon as it's back." : submitError}
     >
       <FormField
         {...EMAIL_FIELD_PROPS}
@@ -55,8 +58,9 @@ export function SignInScreen({ navigation, route: { params } }: ScreenProps<"Sig
         variant="text"
         size="small"
         onPress={() => navigation.navigate("ResetPassword", { email: getValues("email") })}
-        className="-mr-3 -mt-4 self-end"
+        className="-mr-3 -mt-3 self-end"
       />
+      <FillerIllustration name="lend" />
       <PromptLink
         prompt="New here?"
         label="Create an account"

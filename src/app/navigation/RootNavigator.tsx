@@ -41,7 +41,7 @@ export function RootNavigator() {
 
   if (authState.status === "loading") {
     const isSigningIn = status === "signedOut" || status === "needsProfile";
-    if (!isSigningIn || authState.query.status !== "loading") {
+    if (!isSigningIn || authState.query.status === "error") {
       return <StartupScreen query={authState.query} />;
     }
   }

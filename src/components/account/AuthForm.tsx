@@ -38,7 +38,7 @@ function StepIndicator({ step }: { step: number }) {
 export function AuthForm({ title, subtitle, step, action, error, children }: AuthFormProps) {
   return (
     <Screen
-      contentClassName="gap-5 px-4 pb-2 pt-6"
+      contentClassName="gap-4 px-4 pb-2 pt-5"
       footer={
         <>
           <FieldError message={error} />
@@ -46,7 +46,7 @@ export function AuthForm({ title, subtitle, step, action, error, children }: Aut
         </>
       }
     >
-      <View className="gap-1">
+      <View className="mb-1 gap-1">
         {step !== undefined && <StepIndicator step={step} />}
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
           {title}

@@ -9,6 +9,9 @@ import { Avatar } from "../ui/Avatar";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
+/** A longer name gets a smaller type size. */
+const TITLE_MAX_LENGTH = 18;
+
 export function ProfileHeader({ member }: { member: Member }) {
   const { displayName, zip, ratingAvg, ratingCount } = member;
   const ratingSummary = formatRatingSummary(ratingAvg, ratingCount);
@@ -18,7 +21,7 @@ export function ProfileHeader({ member }: { member: Member }) {
     <View className="flex-row items-center gap-4">
       <Avatar name={displayName} size="large" />
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={displayName.length > TITLE_MAX_LENGTH ? "heading" : "title"}>
           {displayName}
         </Text>
         <View className="flex-row items-center gap-1.5">
