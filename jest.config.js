@@ -4,6 +4,11 @@ const moduleNameMapper = {
   "^@functions/(.*)$": "<rootDir>/functions/src/$1",
 };
 
+/** Name prefixes of packages that need Babel's React Native preset. */
+const NATIVE_PACKAGES = "react-native|react-navigation|standard-navigation|expo|shopify";
+/** Name prefixes of packages that resolve to plain ES modules, which SWC converts faster. */
+const ESM_PACKAGES = "firebase|kdbush|nanoid|supercluster";
+
 function createNodeProject(name) {
   return {
     displayName: name,
@@ -20,7 +25,14 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/app"],
-    transform: { "\\.css$": ["<rootDir>/test/support/nativeStylesTransformer.js", { platform }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!@?(${NATIVE_PACKAGES}|${ESM_PACKAGES}))`,
+      "/node_modules/(@react-native/babel-preset|react-native-reanimated/plugin)/",
+    ],
+    transform: {
+      [`/node_modules/@?(${ESM_PACKAGES})/.+\\.m?js$`]: "@swc/jest",
+      "\\.css$": ["<rootDir>/test/support/nativeStylesTransformer.js", { platform }],
+    },
     setupFilesAfterEnv: ["<rootDir>/test/support/setupNative.ts"],
     moduleNameMapper,
   };

@@ -1,3 +1,5 @@
+import "./polyfills";
+
 import { File } from "expo-file-system";
 import { PROVIDER_GOOGLE } from "react-native-maps";
 

@@ -3,6 +3,10 @@ import "react-native-gesture-handler/jestSetup";
 import "react-native-css-interop/dist/runtime/components";
 import "@/global.css";
 
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 10_000 });
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -16,14 +20,22 @@ jest.mock(
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-maps", () => jest.requireActual("./nativeMapMock"));
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { executionEnvironment: "bare", expoConfig: { scheme: "overfence", version: "1.2.3" } },
+}));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: jest.requireActual("node:crypto").randomUUID,
 }));
 
 Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker: jest.fn() } });
-// jest-expo mocks only the native modules that exist on iOS.
 Object.assign(globalThis.expo.modules, {
+  // jest-expo mocks only the native modules that exist on iOS.
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  // Its mocks of these replace `addListener` with one that returns no subscription.
+  ExpoNetwork: {},
+  ExpoPushTokenManager: {},
 });

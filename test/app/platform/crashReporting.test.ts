@@ -5,8 +5,6 @@ import { uncaughtErrors } from "@platform/uncaughtErrors";
 
 import { waitForRequest } from "./nativeNetworking";
 
-jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
-
 describe("crashReporter", () => {
   const report = { message: "TypeError", stack: "at render", isFatal: true };
 

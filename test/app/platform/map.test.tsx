@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
 
 import { THEME_COLORS } from "@/constants/theme";
 import { getDistanceKm } from "@domain/common/geo";
@@ -38,7 +38,7 @@ const getMarker = () => screen.getByTestId("native-marker");
 
 beforeEach(() => {
   jest.useFakeTimers().clearAllMocks();
-  useColorScheme.mockReturnValue("light");
+  jest.spyOn(Appearance, "getColorScheme").mockReturnValue("light");
 });
 
 test("fits the camera's radius in both directions", () => {
@@ -144,7 +144,7 @@ test("caps the count that a cluster shows", () => {
 });
 
 test("uses the dark colors in dark mode", () => {
-  useColorScheme.mockReturnValue("dark");
+  Appearance.getColorScheme.mockReturnValue("dark");
   render(<TestMap />);
 
   expect(getNativeMap().props.customMapStyle[0].stylers).toEqual([
