@@ -20,6 +20,8 @@ import {
   type ToolStatus,
 } from "@domain/tools/tool";
 
+import { toolBackAlertsJob } from "../alerts/savedTools";
+import { enqueueJob } from "../core/jobs";
 import type { TransactionContext } from "../core/transaction";
 import { listToolLoans } from "./queries";
 
@@ -67,10 +69,11 @@ function getToolStatus(tool: Tool, bookings: Booking[], loan: Loan): ToolStatus 
 
 /** Mirrors a change of `loan` in its tool's bookings and status. */
 export async function syncBooking(
-  { transaction, now }: TransactionContext,
+  context: TransactionContext,
   previousLoan: Loan,
   loan: Loan,
 ): Promise<void> {
+  const { transaction, now } = context;
   const booking = createBooking(loan);
   if (isEqual(booking, createBooking(previousLoan))) return;
   const tool = await transaction.get(getToolPath(loan.toolId), toolSchema);
@@ -83,4 +86,7 @@ export async function syncBooking(
     ...getStatusFields(status),
     updatedAt: now,
   });
+  if (tool.status === "onLoan" && status === "available") {
+    enqueueJob(context, toolBackAlertsJob, { toolId: tool.id, borrowerId: loan.borrowerId });
+  }
 }

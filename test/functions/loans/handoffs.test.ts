@@ -231,6 +231,18 @@ describe("a return", () => {
     expect(await readTool(loan)).toMatchObject({ status: "available", bookings: [] });
   });
 
+  test("alerts a member who saved the tool", async () => {
+    const member = await createMember(server);
+    await server.runCommand(member, "addSavedTool", { toolId: loan.tool.id });
+
+    await completeHandoff(server, loan, "return");
+    await server.runJobs();
+
+    expect(await server.readCollection(`users/${member.uid}/notices`)).toMatchObject([
+      { link: `/tools/${loan.tool.id}` },
+    ]);
+  });
+
   test("counts the loan for both parties", async () => {
     await completeHandoff(server, loan, "return");
 
