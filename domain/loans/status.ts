@@ -1,4 +1,4 @@
-import { formatDateTime, formatInTimeZone, formatLocalDate } from "../common/dates";
+import { formatDateTime, formatInTimeZone, formatLocalDate, type LocalDate } from "../common/dates";
 import { formatCount } from "../common/text";
 import { countOverdueDays, getPickupDeadline, getRatingDeadline } from "./deadlines";
 import { getNextStage, getUnconfirmedRecord } from "./handoff";
@@ -14,13 +14,18 @@ export function getLoanStatus(loan: Loan, now: Date): LoanStatus {
   return countOverdueDays(loan, now) > 0 ? "overdue" : loan.state;
 }
 
+/** An end date or a handoff time that the other party has asked for. */
+export type Proposal = { endDate: LocalDate } | { startsAt: Date };
+
 /** Whose turn it is, and by when. */
 export interface NextStep {
   title: string;
   detail: string;
+  /** Set when the step is to answer it. */
+  proposal?: Proposal;
 }
 
-interface Viewpoint {
+interface ViewerContext {
   loan: Loan;
   now: Date;
   viewerId: string;
@@ -34,14 +39,14 @@ function formatPickupDeadline(loan: Loan): string {
   return deadline ? formatDateTime(new Date(deadline.getTime() - 1), loan.timeZone) : "";
 }
 
-function describeRequested({ loan, isLender, otherName }: Viewpoint): NextStep {
+function describeRequested({ loan, isLender, otherName }: ViewerContext): NextStep {
   return {
     title: isLender ? "Your turn: answer the request" : `Waiting for ${otherName} to answer`,
     detail: `The request expires ${formatPickupDeadline(loan)}.`,
   };
 }
 
-function describeApproved({ loan, isLender, otherName }: Viewpoint): NextStep {
+function describeApproved({ loan, isLender, otherName }: ViewerContext): NextStep {
   if (loan.isToolDelayed) {
     return {
       title: "The tool is not back yet",
@@ -54,7 +59,7 @@ function describeApproved({ loan, isLender, otherName }: Viewpoint): NextStep {
   };
 }
 
-function describeActive({ loan, now, isLender, otherName }: Viewpoint): NextStep {
+function describeActive({ loan, now, isLender, otherName }: ViewerContext): NextStep {
   const overdueDayCount = countOverdueDays(loan, now);
   const dueDate = formatLocalDate(loan.endDate, "EEEE, MMMM d");
   return {
@@ -66,7 +71,7 @@ function describeActive({ loan, now, isLender, otherName }: Viewpoint): NextStep
   };
 }
 
-function describeEnded({ loan, now, viewerId, otherName }: Viewpoint): NextStep {
+function describeEnded({ loan, now, viewerId, otherName }: ViewerContext): NextStep {
   const isUnresolved = loan.outcome === "unresolved";
   const deadline = getRatingDeadline(loan);
   const lastDay = deadline ? formatInTimeZone(deadline, loan.timeZone, "MMMM d") : "";
@@ -85,7 +90,7 @@ function describeEnded({ loan, now, viewerId, otherName }: Viewpoint): NextStep 
     : { title: "All done", detail: "Thanks for being a good neighbor." };
 }
 
-const STATE_DESCRIBERS: Record<LoanState, (viewpoint: Viewpoint) => NextStep> = {
+const STATE_DESCRIBERS: Record<LoanState, (context: ViewerContext) => NextStep> = {
   requested: describeRequested,
   approved: describeApproved,
   active: describeActive,
@@ -95,44 +100,48 @@ const STATE_DESCRIBERS: Record<LoanState, (viewpoint: Viewpoint) => NextStep> = 
   cancelled: ({ loan }) => ({ title: "This request was cancelled", detail: getEndReason(loan) }),
 };
 
-function describeUnconfirmedHandoff({ loan, viewerId, otherName }: Viewpoint): NextStep | null {
-  const record = getUnconfirmedRecord(loan);
-  if (!record) return null;
-  const stage = getNextStage(loan);
-  if (record.recordedBy === viewerId) {
-    return {
-      title: `Waiting for ${otherName} to confirm the ${stage}`,
-      detail: "Your photos count as your confirmation.",
-    };
-  }
-  return {
-    title: `Your turn: confirm the ${stage}`,
-    detail: "Check that the photos show the tool as it is.",
-  };
-}
-
-function describeOpenProposal({ loan, now, viewerId, otherName }: Viewpoint): NextStep | null {
+/** An answer that the viewer owes on an approved or active loan. */
+function describeOwedAnswer({ loan, now, viewerId, otherName }: ViewerContext): NextStep | null {
+  const { requestedEndDate, meeting } = loan;
   const actions = getAvailableActions(loan, viewerId, now);
   const stage = getNextStage(loan);
-  if (actions.includes("approveExtension")) {
+  if (actions.includes(STAGE_ACTIONS[stage].confirm)) {
     return {
-      title: `Your turn: ${otherName} needs more time`,
-      detail: `Unless you approve, it's due back ${formatLocalDate(loan.endDate)}.`,
+      title: `Your turn: confirm the ${stage}`,
+      detail: "Check that the photos show the tool as it is.",
     };
   }
-  if (!actions.includes(STAGE_ACTIONS[stage].acceptTime)) return null;
+  if (requestedEndDate && actions.includes("approveExtension")) {
+    return {
+      title: `Your turn: ${otherName} needs more time`,
+      detail: `Until ${formatLocalDate(requestedEndDate)}, instead of ${formatLocalDate(loan.endDate)}.`,
+      proposal: { endDate: requestedEndDate },
+    };
+  }
+  if (meeting && actions.includes(STAGE_ACTIONS[stage].acceptTime)) {
+    return {
+      title: `Your turn: agree on a ${stage} time`,
+      detail: `${otherName} suggested ${formatDateTime(meeting.startsAt, loan.timeZone)}.`,
+      proposal: { startsAt: meeting.startsAt },
+    };
+  }
+  return null;
+}
+
+function describeAwaitedConfirmation({ loan, otherName }: ViewerContext): NextStep | null {
+  if (!getUnconfirmedRecord(loan)) return null;
   return {
-    title: `Your turn: agree on a ${stage} time`,
-    detail: `Accept the time that ${otherName} suggested, or suggest another.`,
+    title: `Waiting for ${otherName} to confirm the ${getNextStage(loan)}`,
+    detail: "Your photos count as your confirmation.",
   };
 }
 
 export function describeNextStep(loan: Loan, viewerId: string, now: Date): NextStep {
   const otherName = getOtherParty(loan, viewerId).name;
-  const viewpoint = { loan, now, viewerId, isLender: loan.lenderId === viewerId, otherName };
+  const context = { loan, now, viewerId, isLender: loan.lenderId === viewerId, otherName };
   return (
-    describeUnconfirmedHandoff(viewpoint) ??
-    describeOpenProposal(viewpoint) ??
-    STATE_DESCRIBERS[loan.state](viewpoint)
+    describeOwedAnswer(context) ??
+    describeAwaitedConfirmation(context) ??
+    STATE_DESCRIBERS[loan.state](context)
   );
 }

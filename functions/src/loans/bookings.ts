@@ -13,6 +13,7 @@ import {
 import { getPickupDeadline } from "@domain/loans/deadlines";
 import type { Loan } from "@domain/loans/loan";
 import {
+  getListedStatus,
   getStatusFields,
   toolSchema,
   type Booking,
@@ -64,7 +65,7 @@ export function requireFreeDates(calendar: ToolCalendar, dates: DateRange, now: 
 
 function getToolStatus(tool: Tool, bookings: Booking[], loan: Loan): ToolStatus {
   if (tool.status === "paused" || loan.outcome === "unresolved") return "paused";
-  return bookings.some(({ isActive }) => isActive) ? "onLoan" : "available";
+  return getListedStatus(bookings);
 }
 
 /** Mirrors a change of `loan` in its tool's bookings and status. */

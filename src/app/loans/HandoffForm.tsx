@@ -101,7 +101,7 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
         sources={["camera"]}
         getUploadState={() => (isSubmitting ? { status: "uploading", progress } : undefined)}
       />
-      <ConditionRecord loan={loan} viewerId={uid} />
+      {!isObjection && <ConditionRecord loan={loan} viewerId={uid} />}
       <PartsChecklist
         parts={loan.toolParts}
         missingParts={missingParts.value ?? []}
@@ -115,7 +115,9 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
         characterLimit={LIMITS.handoffNoteMaxLength}
         multiline
       />
-      {!isObjection && (
+      {isObjection ? (
+        <ConditionRecord loan={loan} viewerId={uid} />
+      ) : (
         <ToggleRow
           role="switch"
           label="There's a problem"

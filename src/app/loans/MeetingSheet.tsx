@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { formatDateTime } from "@domain/common/dates";
+import { formatInTimeZone } from "@domain/common/dates";
 import { getNextStage } from "@domain/loans/handoff";
 import type { Loan } from "@domain/loans/loan";
 import { createMeetingInput, getMeetingDates } from "@domain/loans/scheduling";
@@ -31,7 +31,11 @@ export function MeetingSheet({ loan, onClose }: { loan: Loan; onClose: () => voi
       />
       {error && <FieldError message={getErrorMessage(error)} />}
       <Button
-        label={startsAt ? `Suggest ${formatDateTime(startsAt, loan.timeZone)}` : "Choose a time"}
+        label={
+          startsAt
+            ? `Suggest ${formatInTimeZone(startsAt, loan.timeZone, "EEE 'at' h:mm a")}`
+            : "Choose a time"
+        }
         isDisabled={!startsAt}
         isLoading={isPending}
         onPress={() =>

@@ -8,6 +8,7 @@ import { LIMITS } from "@domain/limits";
 import {
   DATES_UNAVAILABLE_MESSAGE,
   findNearestFreeRanges,
+  getStartDateBounds,
   getUnavailableRanges,
   isRangeFree,
   TOOL_UNAVAILABLE_MESSAGE,
@@ -15,9 +16,10 @@ import {
 import { loanCommands } from "@domain/loans/commands";
 import type { Tool } from "@domain/tools/tool";
 
-import { LoanDatesPicker } from "@/components/loans/LoanDatesPicker";
+import { FreeDateChips } from "@/components/loans/FreeDateChips";
 import { ToolSummary } from "@/components/tools/ToolSummary";
 import { Button } from "@/components/ui/Button";
+import { Calendar } from "@/components/ui/Calendar";
 import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { RatingLabel } from "@/components/ui/RatingLabel";
@@ -26,6 +28,7 @@ import { Text } from "@/components/ui/Text";
 import { useNow } from "@/hooks/useNow";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { selectRangeDate } from "@/utils/calendar";
 
 import { DiscardChangesGuard } from "../navigation/DiscardChangesGuard";
 import { useAppNavigation, type RootRoutes } from "../navigation/stack";
@@ -78,7 +81,8 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
   }
 
   const dates = completeSelection(selection);
-  const hasOverlap = dates !== null && !isRangeFree(getUnavailableRanges(tool, now), dates);
+  const unavailableRanges = getUnavailableRanges(tool, now);
+  const hasOverlap = dates !== null && !isRangeFree(unavailableRanges, dates);
   const overlapError = hasOverlap ? DATES_UNAVAILABLE_MESSAGE : undefined;
   const availabilityError = isListed ? overlapError : TOOL_UNAVAILABLE_MESSAGE;
   const { errors, dirtyFields } = form.formState;
@@ -97,6 +101,12 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
               {describeDates(dates)}
             </Text>
           )}
+          {hasOverlap && (
+            <FreeDateChips
+              ranges={findNearestFreeRanges(tool, dates, now)}
+              onSelect={changeSelection}
+            />
+          )}
           <Button
             label="Send request"
             isLoading={form.isSubmitting}
@@ -112,13 +122,16 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
         </Text>
         <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
       </ToolSummary>
-      <LoanDatesPicker
-        calendar={tool}
-        now={now}
+      <Calendar
+        {...getStartDateBounds(tool.timeZone, now)}
+        unavailableRanges={unavailableRanges}
         selection={selection}
-        alternatives={hasOverlap ? findNearestFreeRanges(tool, dates, now) : []}
-        onChange={changeSelection}
+        onPressDate={(date) => changeSelection(selectRangeDate(selection, date))}
       />
+      <Text variant="caption" color="muted" className="-mt-2">
+        Tap the pickup day, then the return day, up to {LIMITS.loanMaxDays} days later.
+        {unavailableRanges.length > 0 && " Crossed-out days are booked."}
+      </Text>
       <FormField
         control={form.control}
         name="message"

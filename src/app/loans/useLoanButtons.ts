@@ -64,8 +64,8 @@ export function useLoanButtons(loan: Loan, openOverlay: (command: OverlayCommand
         onPress: () => openHandoff("record"),
       },
     canConfirm && {
-      label: "Problem?",
-      accessibilityLabel: "Problem? Confirm with a note",
+      label: "Problem",
+      accessibilityLabel: "Problem: confirm with your own note",
       variant: "outline",
       onPress: () => openHandoff("objection"),
     },

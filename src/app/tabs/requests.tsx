@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { groupBy, uniq } from "es-toolkit";
 import { View } from "react-native";
 
-import type { Loan, LoanState } from "@domain/loans/loan";
+import type { Loan } from "@domain/loans/loan";
+import { getLoanStatus, type LoanStatus } from "@domain/loans/status";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,25 +13,28 @@ import { Text } from "@/components/ui/Text";
 import { GUTTER } from "@/constants/theme";
 import { useAttentionCounts, useRoleLoans } from "@/hooks/loans/useLoans";
 import { useUnsentRequests } from "@/hooks/loans/useUnsentLoanItems";
+import { useNow } from "@/hooks/useNow";
 
 import { LoanRow } from "../loans/LoanRow";
 import { UnsentRequestCard } from "../loans/UnsentRequestCard";
 import { useAppNavigation, type TabRoutes } from "../navigation/stack";
 
 /** In the order in which the sections appear. */
-const SECTION_TITLES: Record<LoanState, string> = {
+const SECTION_TITLES: Record<LoanStatus, string> = {
+  overdue: "Running late",
   requested: "Waiting for an answer",
   approved: "Waiting for pickup",
   active: "On loan",
   returned: "Waiting for ratings",
   closed: "Past",
+  unresolved: "Past",
   declined: "Past",
   cancelled: "Past",
 };
 
 /** Each section's title, followed by its loans. */
-function createListItems(loans: Loan[]): (string | Loan)[] {
-  const sections = groupBy(loans, ({ state }) => SECTION_TITLES[state]);
+function createListItems(loans: Loan[], now: Date): (string | Loan)[] {
+  const sections = groupBy(loans, (loan) => SECTION_TITLES[getLoanStatus(loan, now)]);
   return uniq(Object.values(SECTION_TITLES)).flatMap((title) => {
     const sectionLoans = sections[title];
     return sectionLoans ? [title, ...sectionLoans] : [];
@@ -73,6 +77,7 @@ function NoRequests({ isIncoming }: { isIncoming: boolean }) {
 export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, "Requests">) {
   const direction = route.params?.direction ?? "incoming";
   const isIncoming = direction === "incoming";
+  const now = useNow();
   const attentionCounts = useAttentionCounts();
   const query = useRoleLoans(isIncoming ? "lender" : "borrower");
   const allUnsentRequests = useUnsentRequests();
@@ -92,7 +97,7 @@ export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRo
       </View>
       <QueryList
         key={direction}
-        query={{ ...query, data: query.data && createListItems(query.data) }}
+        query={{ ...query, data: query.data && createListItems(query.data, now) }}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}
         renderItem={renderListItem}

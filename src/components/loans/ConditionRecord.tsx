@@ -47,11 +47,6 @@ function StageRecord({ loan, viewerId, stage }: StageProps) {
 
   return (
     <View className="flex-1 gap-2 rounded-2xl border border-border bg-surface p-2.5">
-      <PhotoStrip
-        urls={urls}
-        label={`${STAGE_LABELS[stage]} photo`}
-        photoClassName={`grow basis-2/5 ${heightClass}`}
-      />
       <View>
         <Text variant="bodyStrong">{STAGE_LABELS[stage]}</Text>
         <Text variant="caption" color="muted">
@@ -61,6 +56,11 @@ function StageRecord({ loan, viewerId, stage }: StageProps) {
           {formatRecordTime(record.recordedAt, loan)}
         </Text>
       </View>
+      <PhotoStrip
+        urls={urls}
+        label={`${STAGE_LABELS[stage]} photo`}
+        photoClassName={`grow basis-2/5 ${heightClass}`}
+      />
       {note !== "" && <Text variant="small">{note}</Text>}
       {presentParts.length > 0 && (
         <Text variant="caption" color="muted">

@@ -12,7 +12,7 @@ import {
   createLoanQuery,
   createOpenToolLoansQuery,
   createRoleLoansQuery,
-  findCachedLoanCopies,
+  readCachedLoans,
 } from "@/services/loans/loanQueries";
 import type { PagedQueryResult, QueryResult } from "@/types/data";
 
@@ -30,21 +30,30 @@ export function useLoan(loanId: string): QueryResult<Loan | null> {
   const { offlineCache } = useSession();
   const now = useNow();
   const result = useLiveQuery(createLoanQuery(loanId));
-  const copies = useMemo(() => findCachedLoanCopies(offlineCache, loanId), [offlineCache, loanId]);
+  const listCopy = useMemo(
+    () => readCachedLoans(offlineCache).find(({ id }) => id === loanId),
+    [offlineCache, loanId],
+  );
 
   const loan = result.isSynced
     ? result.data
-    : maxBy(compact([result.data, ...copies]), ({ updatedAt }) => updatedAt.getTime());
+    : maxBy(compact([result.data, listCopy]), ({ updatedAt }) => updatedAt.getTime());
   return loan ? { ...result, status: "ready", data: applyDeadline(loan, now) } : result;
 }
 
 /** The member's loans in `role`. Past loans follow once every current one is loaded. */
 export function useRoleLoans(role: LoanRole): PagedQueryResult<Loan> {
-  const { uid } = useSession();
+  const { uid, offlineCache } = useSession();
   const now = useNow();
   const current = usePagedQuery((count) => createRoleLoansQuery(uid, role, CURRENT_STATES, count));
   const past = usePagedQuery((count) => createRoleLoansQuery(uid, role, PAST_STATES, count));
 
+  if (current.status === "offline") {
+    // This list was never cached, but the badge's and the handoffs' lists hold its urgent loans.
+    const loans = readCachedLoans(offlineCache).filter((loan) => loan[`${role}Id`] === uid);
+    const data = loans.map((loan) => applyDeadline(loan, now));
+    return data.length > 0 ? { ...current, status: "ready", data } : current;
+  }
   if (!current.data) return current;
   if (current.data.length === 0) return past;
   const pastLoans = current.hasMore ? [] : (past.data ?? []);

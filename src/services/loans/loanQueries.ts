@@ -1,3 +1,4 @@
+import { sortBy, uniqBy } from "es-toolkit";
 import {
   and,
   collection,
@@ -91,8 +92,8 @@ export function createReviewsQuery(subjectId: string, maxCount: number) {
   });
 }
 
-/** The copies of one loan that the cached lists hold. */
-export function findCachedLoanCopies(offlineCache: OfflineCache, loanId: string): Loan[] {
-  const lists = offlineCache.readAll(LIST_KEY_PREFIX, z.array(loanSchema));
-  return lists.flat().filter(({ id }) => id === loanId);
+/** The newest copy of each loan that the cached lists hold, most recently changed first. */
+export function readCachedLoans(offlineCache: OfflineCache): Loan[] {
+  const copies = offlineCache.readAll(LIST_KEY_PREFIX, z.array(loanSchema)).flat();
+  return uniqBy(sortBy(copies, [({ updatedAt }) => -updatedAt.getTime()]), ({ id }) => id);
 }

@@ -71,10 +71,15 @@ test("check 3: an approval shows in Outgoing, with a banner, the bell and a push
 
 test("check 4: overlapping dates are not available", async ({ server, openApp }) => {
   const [loan, secondBorrower] = await Promise.all([
-    createLoan(server, { state: "approved", ...getRelativeRange(1, 3) }),
+    createLoan(server, getRelativeRange(1, 3)),
     createBorrower(server),
   ]);
-  const page = await openApp(secondBorrower, { path: `/tools/${loan.tool.id}` });
+  const [lenderPage, page] = await Promise.all([
+    openLoan(openApp, loan, loan.lender),
+    openApp(secondBorrower, { path: `/tools/${loan.tool.id}` }),
+  ]);
+  await getButton(lenderPage, "Approve").click();
+  await expectStatus(lenderPage, "Approved");
 
   await selectRequestDates(page, getRelativeRange(2, 4));
 
@@ -121,8 +126,7 @@ test("check 6: a confirmed return and two ratings close the loan", async ({ serv
   for (const page of pages) {
     await expectStatus(page, "Closed");
     await page.goto("/profile");
-    await expect(getText(page, "4.0", { exact: true }).first()).toBeVisible();
-    await expect(getText(page, "1 review", { exact: true })).toBeVisible();
+    await expect(getText(page, "4.0 · 1 review")).toBeVisible();
   }
 });
 

@@ -38,7 +38,7 @@ test("extra 1: an agreed pickup time and the directions go into a calendar file"
   await borrowerPage.getByRole("tab", { name: "Evening" }).click();
   await borrowerPage.getByRole("radio", { name: "5:30" }).click();
   await borrowerPage.getByRole("button", { name: /^Suggest .* at 5:30 PM$/ }).click();
-  await getButton(lenderPage, "Accept time").click();
+  await getButton(lenderPage, "Accept").click();
   await expect(getText(borrowerPage, "You both agreed")).toBeVisible();
   const download = borrowerPage.waitForEvent("download");
   await borrowerPage.getByRole("button", { name: "Add to calendar" }).click();
