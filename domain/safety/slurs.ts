@@ -15,7 +15,7 @@ const SLUR_PATTERNS = [
   "porch[ ]monkey[s]",
   "jungle[ ]buny",
   "chink",
-  "ching[ ]chong",
+  "chingchong",
   "ziperhead[s]",
   "gooks",
   "kikes",
@@ -26,7 +26,7 @@ const SLUR_PATTERNS = [
   "raghead[s]",
   "towelhead[s]",
   "camel[ ]jockey[s]",
-  "injun[s]",
+  "injuns",
   "fag[s]",
   "faggot[s]",
   "trany",
@@ -36,11 +36,13 @@ const SLUR_PATTERNS = [
 
 /** Also given names, surnames or trade words, so they count only after an `INSULT_PREFIXES` item. */
 const AMBIGUOUS_PATTERNS = [
+  "ching chong",
   "chinks",
   "coon[s]",
   "dyke[s]",
   "gook",
   "homo[s]",
+  "injun",
   "kike",
   "negro[es]",
   "paki",
@@ -107,13 +109,13 @@ const getMatcher = once(() => {
   });
 });
 
-/** Digits are read as lookalike letters, which would also match a model number such as "F46". */
-const MODEL_NUMBER = /^[a-z]?\d+[a-z]?$/i;
+/** Digits are read as lookalike letters, which would also match "F46" or "5pics". */
+const MODEL_NUMBER_OR_COUNT = /^\d+[a-z]*$|^[a-z]\d+[a-z]?$/i;
 
 /** Returns the first slur in `text` as it was typed, or undefined if there is none. */
 export function findSlur(text: string): string | undefined {
   return getMatcher()
     .getAllMatches(text.replace(SEPARATORS, " "), true)
     .map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex + 1))
-    .find((match) => !MODEL_NUMBER.test(match));
+    .find((match) => !MODEL_NUMBER_OR_COUNT.test(match));
 }

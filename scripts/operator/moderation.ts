@@ -1,0 +1,86 @@
+import type { z } from "zod";
+
+import { createLink } from "@domain/common/links";
+import { getMemberPath, getToolPath } from "@domain/common/paths";
+import { recalculateRating, reviewSchema } from "@domain/loans/review";
+import { memberSchema, type Member } from "@domain/members/member";
+import { toolSchema } from "@domain/tools/tool";
+import { enqueueJob } from "@functions/core/jobs";
+import type { Server } from "@functions/core/server";
+import { runTransaction, type TransactionContext } from "@functions/core/transaction";
+import { syncMemberCopiesJob } from "@functions/members/syncMemberCopies";
+import { createNotice } from "@functions/notices/createNotice";
+import { syncSuspensionJob } from "@functions/safety/syncSuspension";
+import { endSos } from "@functions/sos/endSos";
+import { findOpenSos } from "@functions/sos/queries";
+import { deleteTool } from "@functions/tools/deleteTool";
+
+import { quoteText } from "./reports";
+
+async function requireDocument<T>(context: TransactionContext, path: string, schema: z.ZodType<T>) {
+  const document = await context.transaction.get(path, schema);
+  if (!document) throw new Error(`No document at ${path}.`);
+  return document;
+}
+
+function requireMember(context: TransactionContext, uid: string): Promise<Member> {
+  return requireDocument(context, getMemberPath(uid), memberSchema);
+}
+
+function createRemovalNotice(context: TransactionContext, author: Member, subject: string): void {
+  if (author.status !== "active") return;
+  createNotice(context, author.id, {
+    category: "community",
+    title: `We removed your ${subject}`,
+    body: "It didn't follow the Overfence terms. Contact support if you think we got it wrong.",
+    link: createLink("member", author.id),
+  });
+}
+
+/** Runs the owner's own `deleteTool`, so requests, photos and the tool count all follow. */
+export function removeTool(server: Server, toolId: string): Promise<string> {
+  return runTransaction(server, async (context) => {
+    const tool = await requireDocument(context, getToolPath(toolId), toolSchema);
+    const owner = await requireMember(context, tool.ownerId);
+    const caller = { uid: owner.id, email: "", signedInAt: context.now };
+    await deleteTool({ ...context, caller, member: owner }, { toolId });
+    createRemovalNotice(context, owner, `listing for ${tool.name}`);
+    return `Removed tool ${toolId} ${quoteText(tool.name)}.`;
+  });
+}
+
+export function removeReview(server: Server, reviewId: string): Promise<string> {
+  return runTransaction(server, async (context) => {
+    const reviewPath = `reviews/${reviewId}`;
+    const review = await requireDocument(context, reviewPath, reviewSchema);
+    const [author, subject] = await Promise.all([
+      requireMember(context, review.authorId),
+      requireMember(context, review.subjectId),
+    ]);
+    const rating = recalculateRating(subject, review.stars, -1);
+    context.transaction.delete(reviewPath);
+    context.transaction.update(getMemberPath(subject.id), rating);
+    enqueueJob(context, syncMemberCopiesJob, { uid: subject.id });
+    createRemovalNotice(context, author, `review of ${subject.displayName}`);
+    return `Removed review ${reviewId} and recalculated the rating of user ${subject.id}.`;
+  });
+}
+
+/** The status takes effect at once. The deployed job function then updates tools and loans. */
+export function setMemberStatus(
+  server: Server,
+  uid: string,
+  status: "active" | "suspended",
+): Promise<string> {
+  return runTransaction(server, async (context) => {
+    const [member, sos] = await Promise.all([
+      requireMember(context, uid),
+      findOpenSos(context, uid),
+    ]);
+    if (member.status === "deleted") throw new Error(`User ${uid} is deleted.`);
+    if (sos && status === "suspended") endSos(context, sos);
+    context.transaction.update(getMemberPath(uid), { status });
+    enqueueJob(context, syncSuspensionJob, { uid });
+    return `User ${uid} ${quoteText(member.displayName)} is ${status}.`;
+  });
+}
