@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useMarkNoticeRead } from "@/hooks/neighbors/useMarkNoticeRead";
 import { useSosReply } from "@/hooks/neighbors/useSosReply";
 import { usePreferences } from "@/hooks/usePreferences";
 
@@ -24,6 +25,7 @@ export function ReceivedSos({ notice, now }: { notice: SosNotice; now: Date }) {
   const { preferences } = usePreferences();
   const { openReplyThread, isOpening } = useSosReply(sos.id);
   const isOpen = isSosNoticeOpen(notice, now);
+  useMarkNoticeRead(notice);
 
   return (
     <Screen

@@ -38,10 +38,10 @@ export function ReportResult({ outcome, target }: ReportResultProps) {
       contentClassName="justify-center p-4"
       footer={<Button label="Done" onPress={() => navigation.goBack()} />}
     >
-      <EmptyState illustration="mail" {...OUTCOME_TEXTS[outcome]}>
+      <EmptyState illustration="notices" {...OUTCOME_TEXTS[outcome]}>
         {target.targetType === "user" && !isBlocked && (
           <Button
-            label={`Block ${target.targetName}`}
+            label="Block this member"
             icon="ban"
             variant="outline"
             onPress={() => setIsDialogOpen(true)}

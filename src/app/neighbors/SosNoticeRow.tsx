@@ -7,17 +7,18 @@ import { formatTimeLeft } from "@domain/sos/timeLeft";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useOpenNotice } from "@/hooks/notices/useNotices";
 import { usePreferences } from "@/hooks/usePreferences";
+
+import { useAppNavigation } from "../navigation/stack";
 
 /** A neighbor's open request in brief. */
 export function SosNoticeRow({ notice, now }: { notice: SosNotice; now: Date }) {
-  const openNotice = useOpenNotice();
+  const navigation = useAppNavigation();
   const { distanceUnit } = usePreferences().preferences;
-  const { title, distanceKm, expiresAt } = notice.sos;
+  const { id: sosId, title, distanceKm, expiresAt } = notice.sos;
   return (
     <Touchable
-      onPress={() => openNotice(notice)}
+      onPress={() => navigation.push("Sos", { sosId })}
       className="flex-row items-center gap-3 rounded-2xl border border-accent bg-surface px-3 py-2.5"
     >
       <View className="size-10 items-center justify-center rounded-full bg-accent">

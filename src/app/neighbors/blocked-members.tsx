@@ -61,9 +61,12 @@ export function BlockedMembersScreen() {
           <BlockedMemberRow memberId={item} onUnblock={setSelectedMember} />
         )}
         ListHeaderComponent={
-          <Text variant="small" color="muted" className="pb-3">
-            Blocked members can’t send you messages, requests or SOS, and you don’t see their tools.
-          </Text>
+          blockedIds.data?.length ? (
+            <Text variant="small" color="muted" className="pb-3">
+              Blocked members can’t send you messages, requests or SOS, and you don’t see their
+              tools.
+            </Text>
+          ) : null
         }
         emptyState={
           <EmptyState

@@ -1,11 +1,13 @@
 import { useEffect } from "react";
 import { z } from "zod";
 
+import { formatCount } from "@domain/common/text";
 import { sosCommands } from "@domain/sos/commands";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useStoredState } from "@/hooks/useStoredState";
+import { showToast } from "@/utils/toast";
 
 const DEFAULT_HOURS = 4;
 
@@ -17,15 +19,15 @@ const draftSchema = z.object({
 
 /** The draft survives a restart. Each `initialTitle` has its own, so a prefill overwrites none. */
 export function useSosForm(initialTitle: string) {
-  const storageKey = `sosDraft/${initialTitle}`;
-  const [draft, storeDraft] = useStoredState(storageKey, draftSchema);
-  const sendSos = useCommand("sendSos", { storageKey });
+  const [draft, storeDraft] = useStoredState(`sosDraft/${initialTitle}`, draftSchema);
+  const sendSos = useCommand("sendSos");
   const form = useSchemaForm({
     schema: sosCommands.sendSos.input,
     defaultValues: draft ?? { title: initialTitle, details: "", hours: DEFAULT_HOURS },
     async onSubmit(values) {
-      await sendSos.mutateAsync(values);
+      const { recipientCount } = await sendSos.mutateAsync(values);
       storeDraft(undefined);
+      if (recipientCount > 0) showToast(`SOS sent to ${formatCount(recipientCount, "neighbor")}`);
     },
   });
 
