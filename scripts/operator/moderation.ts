@@ -73,11 +73,9 @@ export function setMemberStatus(
   status: "active" | "suspended",
 ): Promise<string> {
   return runTransaction(server, async (context) => {
-    const [member, sos] = await Promise.all([
-      requireMember(context, uid),
-      findOpenSos(context, uid),
-    ]);
+    const member = await requireMember(context, uid);
     if (member.status === "deleted") throw new Error(`User ${uid} is deleted.`);
+    const sos = await findOpenSos(context, uid);
     if (sos && status === "suspended") endSos(context, sos);
     context.transaction.update(getMemberPath(uid), { status });
     enqueueJob(context, syncSuspensionJob, { uid });
