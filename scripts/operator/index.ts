@@ -11,10 +11,10 @@ import { parseCommand } from "./commands";
 /** The project has no default, so a command never runs against one that was not named. */
 const variablesSchema = z.object({ GCLOUD_PROJECT: z.string().min(1), FUNCTIONS_URL: z.url() });
 
-/** The deployed functions send the push for each notice, so this script needs none of their secrets. */
-const unavailableSender = {
-  send: () => Promise.reject(new Error("The operator script sends no mail or push.")),
-};
+/** The deployed functions push each notice, so this script needs none of their secrets. */
+function rejectAdapterCall(): Promise<never> {
+  return Promise.reject(new Error("This adapter is unavailable in the operator script."));
+}
 
 function createOperatorServer(): Server {
   const { GCLOUD_PROJECT, FUNCTIONS_URL } = parseVariables(variablesSchema, process.env);
@@ -22,8 +22,9 @@ function createOperatorServer(): Server {
     fileStore: createFirestoreFileStore(db),
     mediaUrl: `${FUNCTIONS_URL}/media`,
     isExternalPhotoAllowed: () => false,
-    mailSender: unavailableSender,
-    pushSender: unavailableSender,
+    photoClassifier: { classify: rejectAdapterCall },
+    mailSender: { send: rejectAdapterCall },
+    pushSender: { send: rejectAdapterCall },
   }));
 }
 

@@ -11,7 +11,7 @@ async function openProfile(server, openApp) {
 }
 
 async function chooseMenuAction(page, name) {
-  await page.getByRole("button", { name: /^More/ }).click();
+  await getButton(page, "More options").click();
   await page.getByRole("dialog").getByRole("button", { name }).click();
 }
 

@@ -97,3 +97,12 @@ test("an SOS that fails offline is kept across a restart, until it is sent", asy
   await getButton(page, "Close it").click();
   await expect(getField(page, TITLE_LABEL)).toHaveValue("");
 });
+
+test("a search with no result prefills an SOS", async ({ server, openApp }) => {
+  const page = await openApp(await createMember(server), { path: "/search" });
+
+  await getField(page, "Search tools").fill("zamboni");
+  await getButton(page, "Send a Neighbor SOS").click();
+
+  await expect(getField(page, TITLE_LABEL)).toHaveValue(/zamboni$/);
+});
