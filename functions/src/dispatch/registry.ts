@@ -22,7 +22,7 @@ const MODULES: ServerModule[] = [
 ];
 
 /** Spread by name, so that a declared command without a handler fails the type check. */
-export const COMMAND_HANDLERS: Partial<CommandHandlers> = {
+export const COMMAND_HANDLERS: CommandHandlers = {
   ping: () => ({}),
   ...memberModule.commands,
   ...toolModule.commands,
