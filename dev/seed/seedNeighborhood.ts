@@ -1,4 +1,5 @@
 import { subDays } from "date-fns/subDays";
+import { subHours } from "date-fns/subHours";
 
 import { getNoticesPath } from "@domain/common/paths";
 import { createToolPhotoPath } from "@domain/photos/paths";
@@ -48,6 +49,15 @@ async function seedMember(server: Server, uid: MemberKey, index: number) {
   return toolEntries;
 }
 
+async function seedSos(server: Server): Promise<void> {
+  const context = new SeedContext(server, subHours(server.getNow(), 1));
+  await context.runCommand("priya", "sendSos", {
+    title: "A sump pump, tonight",
+    details: "The washer hose burst and there's an inch of water in the basement.",
+    hours: 24,
+  });
+}
+
 async function markOldNoticesRead({ db, getNow }: Server, uid: MemberKey): Promise<void> {
   const notices = db.collection(getNoticesPath(uid));
   const { docs } = await notices.where("createdAt", "<", subDays(getNow(), 1)).get();
@@ -61,6 +71,7 @@ export async function seedNeighborhood(server: Server): Promise<void> {
   );
   const toolIds = Object.fromEntries(toolEntries.flat()) as Record<PictureKind, string>;
   for (const loan of LOANS) await seedLoan(server, toolIds[loan.tool], loan);
+  await seedSos(server);
 
   for (const job of await server.db.collection("jobs").listDocuments())
     await runJob(server, job.id);
