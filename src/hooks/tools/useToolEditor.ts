@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { LIMITS } from "@domain/limits";
 import { saveToolInputSchema } from "@domain/tools/commands";
@@ -51,6 +52,7 @@ export function useToolEditor(options: ToolEditorOptions) {
     defaultValues: storedValues ?? initialValues,
     async onSubmit(fields) {
       if (photoError) return;
+      Keyboard.dismiss();
       await saveTool.mutateAsync({
         ...fields,
         toolId: tool?.id,

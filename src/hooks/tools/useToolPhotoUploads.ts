@@ -8,6 +8,7 @@ import { useSession } from "@/context/SessionContext";
 import { uploadPhoto } from "@/services/core/uploadPhoto";
 import type { DraftPhoto, UploadState } from "@/types/photos";
 import { getErrorMessage } from "@/utils/errors";
+import { NetworkError } from "@/utils/networkError";
 
 import { useIsOnline } from "../useIsOnline";
 
@@ -51,14 +52,18 @@ export function useToolPhotoUploads(photos: DraftPhoto[]) {
     if (photo.isLocal && url) services.adapters.mediaStore.remove(url).catch(services.reportError);
   }
 
+  /** Waits for the running uploads and retries the failed ones. */
+  async function waitForUrls(): Promise<string[]> {
+    if (!isOnline) throw new NetworkError();
+    return Promise.all(photos.map((photo) => queryClient.fetchQuery(createUploadQuery(photo))));
+  }
+
   return {
     getUrl,
     getUploadState,
     discardUpload,
     retryUploads: () =>
       Promise.all(photos.map((photo) => queryClient.prefetchQuery(createUploadQuery(photo)))),
-    /** Waits for the running uploads and retries the failed ones. */
-    waitForUrls: () =>
-      Promise.all(photos.map((photo) => queryClient.fetchQuery(createUploadQuery(photo)))),
+    waitForUrls,
   };
 }

@@ -3,13 +3,12 @@ import { View } from "react-native";
 
 import { getPickupPoint, type Tool } from "@domain/tools/tool";
 
-import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
 import { FieldError } from "@/components/ui/FieldError";
 import { Screen } from "@/components/ui/Screen";
 import type { ToolEditor } from "@/hooks/tools/useToolEditor";
 
 import { DetailFields } from "./DetailFields";
+import { DraftBanner } from "./DraftBanner";
 import { OptionalFields } from "./OptionalFields";
 import { PhotosField } from "./PhotosField";
 import { PickupField } from "./PickupField";
@@ -44,11 +43,7 @@ export function ToolForm({ editor, tool, onDiscarded, children }: ToolFormProps)
       }
     >
       <View className="gap-5" style={{ pointerEvents: isSubmitting ? "none" : "auto" }}>
-        {editor.isResumed && (
-          <Banner icon="document-text" title="We kept your draft">
-            <Button label="Discard draft" variant="outline" size="small" onPress={discardDraft} />
-          </Banner>
-        )}
+        {editor.isResumed && <DraftBanner onDiscard={discardDraft} />}
         <PhotosField editor={editor} />
         <DetailFields editor={editor} />
         <PickupField editor={editor} storedPoint={tool && getPickupPoint(tool)} />
