@@ -1,15 +1,12 @@
 import type { Ref } from "react";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
-import { ART_COLORS } from "../art/artColors";
 import { Illustration } from "../art/Illustration";
 import { Wordmark } from "../art/Wordmark";
 import { Text } from "../ui/Text";
+import { QrCode } from "./QrCode";
 
 const QR_CODE_SIZE = 132;
-/** Scanners need a light margin around the code, in the dark theme too. */
-const QR_CODE_QUIET_ZONE = 18;
 
 interface InviteCardProps {
   ref: Ref<View>;
@@ -56,13 +53,7 @@ export function InviteCard({ ref, inviterName, inviteCode, installUrl }: InviteC
           aria-label="QR code to get the app"
           className="overflow-hidden rounded-xl"
         >
-          <QRCode
-            value={installUrl}
-            size={QR_CODE_SIZE}
-            quietZone={QR_CODE_QUIET_ZONE}
-            color={ART_COLORS.ink}
-            backgroundColor={ART_COLORS.white}
-          />
+          <QrCode content={installUrl} size={QR_CODE_SIZE} />
         </View>
       </View>
       <Text variant="caption" className="self-stretch text-center">
