@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
-import { range } from "es-toolkit";
 import express from "express";
 import sharp from "sharp";
 
 import { RATE_LIMITS } from "@domain/limits";
 import { getThumbnailUrl } from "@domain/photos/urls";
-import { consumeFixedWindowRateLimit } from "@functions/core/fixedWindowRateLimit";
 import { createMediaFunction } from "@functions/media/createMediaFunction";
 
 import { createMember } from "../../support/members";
@@ -81,6 +79,8 @@ beforeEach(async () => {
   member = await createSignedInMember();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 afterAll(async () => {
   await once(httpServer.close(), "close");
   await server.close();
@@ -124,9 +124,7 @@ describe("POST", () => {
 
   describe("after the last upload that the rate limit allows", () => {
     beforeEach(async () => {
-      for (const _ of range(RATE_LIMITS.photoUpload.maxCount - 1)) {
-        await consumeFixedWindowRateLimit(server, "photoUpload", member.uid);
-      }
+      jest.replaceProperty(RATE_LIMITS.photoUpload, "maxCount", 1);
       await createPhoto(member);
     });
 

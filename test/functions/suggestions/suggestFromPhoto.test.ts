@@ -1,8 +1,6 @@
-import { range } from "es-toolkit";
 import * as logger from "firebase-functions/logger";
 
 import { RATE_LIMITS } from "@domain/limits";
-import { consumeFixedWindowRateLimit } from "@functions/core/fixedWindowRateLimit";
 import { EMPTY_SUGGESTION } from "@functions/suggestions/classifyImage";
 import { createPhotoClassifier } from "@functions/suggestions/photoClassifier";
 import { suggestFromPhoto } from "@functions/suggestions/suggestFromPhoto";
@@ -23,6 +21,8 @@ beforeEach(async () => {
   member = await createMember(server);
   photoUrl = await uploadPhoto(server, member);
 });
+afterEach(() => jest.restoreAllMocks());
+
 afterAll(() => server.close());
 
 const requestSuggestion = (caller, url = photoUrl) =>
@@ -52,9 +52,8 @@ it("rejects a suspended member", async () => {
 });
 
 it("rejects a call past the rate limit", async () => {
-  for (const _ of range(RATE_LIMITS.suggestion.maxCount)) {
-    await consumeFixedWindowRateLimit(server, "suggestion", member.uid);
-  }
+  jest.replaceProperty(RATE_LIMITS.suggestion, "maxCount", 1);
+  await requestSuggestion(member);
   await expect(requestSuggestion(member)).rejects.toMatchObject({ code: "resource-exhausted" });
 });
 
