@@ -25,7 +25,7 @@ export function getSource(fileName: string): string {
   return fileName.replace(/-.*/, "");
 }
 
-export function isRealPhoto({ fileName }: Example): boolean {
+export function isRealPhoto({ fileName }: Pick<Picture, "fileName">): boolean {
   return !SYNTHETIC_SOURCES.includes(getSource(fileName));
 }
 

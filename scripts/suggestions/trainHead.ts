@@ -15,7 +15,7 @@ import {
 import { getSource, isRealPhoto, type Example } from "./pictures";
 
 /** The pictures of a rarer kind serve only as negatives. */
-const MIN_PICTURES_PER_KIND = 5;
+export const MIN_PICTURES_PER_KIND = 5;
 const PENALTY_PER_EXAMPLE = 0.025;
 const MIN_PENALTY = 0.25;
 const EPOCH_COUNT = 10;
@@ -34,18 +34,28 @@ interface Sample {
   penalty: number;
 }
 
+/** Each epoch is shuffled anew, since a fixed order converges slowly. Hashes make it repeatable. */
+function createSchedule(samples: Sample[]): Sample[] {
+  return range(EPOCH_COUNT).flatMap((epoch) => {
+    const keyedSamples = samples.map((sample, index) => ({
+      sample,
+      key: createHash("sha256").update(`${epoch}:${index}`).digest("hex"),
+    }));
+    return sortBy(keyedSamples, ["key"]).map(({ sample }) => sample);
+  });
+}
+
 /** Ridge regression of `targetKind` against the rest, by dual coordinate descent. */
-function fitWeights(samples: Sample[], targetKind: string, dimension: number): Vector {
+function fitWeights(schedule: Sample[], targetKind: string, dimension: number): Vector {
   const weights = new Float64Array(dimension);
-  const rows = samples.map((sample) => ({ ...sample, dual: 0 }));
-  for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
-    for (const row of rows) {
-      const expectedOutput = row.kind === targetKind ? row.target : 0;
-      const residual = expectedOutput - getDotProduct(weights, row.input);
-      const step = (residual - row.penalty * row.dual) / (1 + row.penalty);
-      row.dual += step;
-      addScaledVector(weights, row.input, step);
-    }
+  const duals = new Map<Sample, number>();
+  for (const sample of schedule) {
+    const { kind, input, target, penalty } = sample;
+    const dual = duals.get(sample) ?? 0;
+    const residual = (kind === targetKind ? target : 0) - getDotProduct(weights, input);
+    const step = (residual - penalty * dual) / (1 + penalty);
+    duals.set(sample, dual + step);
+    addScaledVector(weights, input, step);
   }
   return weights;
 }
@@ -64,27 +74,19 @@ function getRidgePenalty(kind: string, exampleCount: number): number {
   return Math.max(MIN_PENALTY, PENALTY_PER_EXAMPLE * exampleCount);
 }
 
-/** Coordinate descent converges fastest in a shuffled order; a hash makes that order repeatable. */
-function shuffleExamples(examples: Example[]): Example[] {
-  const keyed = examples.map((example) => ({
-    example,
-    key: createHash("sha256").update(example.fileName).digest("hex"),
-  }));
-  return sortBy(keyed, ["key"]).map(({ example }) => example);
-}
-
 function fitUncalibratedHead(examples: Example[]): Head {
   const kinds = getTrainableKinds(examples);
   const countByKind = countBy(examples, ({ kind }) => kind);
   const meanEmbedding = getMeanVector(examples.map(({ embedding }) => embedding));
-  const samples = shuffleExamples(examples).map(({ kind, fileName, embedding }) => ({
+  const samples = examples.map(({ kind, fileName, embedding }) => ({
     kind,
     target: kind !== NON_TOOL_KIND && getSource(fileName) === "drawn" ? DRAWN_TARGET : 1,
     input: getDirection(meanEmbedding, embedding),
     penalty: getRidgePenalty(kind, countByKind[kind] ?? 0),
   }));
+  const schedule = createSchedule(samples);
   const weightsByKind = Object.fromEntries(
-    kinds.map((kind) => [kind, fitWeights(samples, kind, meanEmbedding.length)]),
+    kinds.map((kind) => [kind, fitWeights(schedule, kind, meanEmbedding.length)]),
   );
   return { minScore: 0, meanEmbedding, weightsByKind };
 }

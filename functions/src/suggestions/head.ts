@@ -6,7 +6,7 @@ import { getDirection, getDotProduct, type Vector } from "./vectors";
 export const NON_TOOL_KIND = "none";
 
 /** How much the highest output among the other kinds lowers a kind's score. */
-const MARGIN_WEIGHT = 0.4;
+const MARGIN_WEIGHT = 0.3;
 
 /** A one-versus-rest linear classifier of embeddings. */
 export interface Head {
