@@ -28,7 +28,7 @@ test("check 8: a photo of a drill fills in an editable name and description", as
     "Requires PHOTO_MODEL and PHOTO_DATA_DIRECTORY.",
   );
 
-  await chooseFiles(page, [readExternalPhoto("tool-photos/drill/commons-1.jpg")]);
+  await chooseFiles(page, [readExternalPhoto("tool-photos/drill/commons-8.jpg")]);
 
   await expect(getField(page, "Name")).toHaveValue("Drill");
   await expect(getField(page, "Description")).toHaveValue(/^Drills holes/);
