@@ -37,7 +37,7 @@ async function syncTools({ transaction }: TransactionContext, uid: string, toolI
   const [owner, account, tools] = await Promise.all([
     transaction.get(getMemberPath(uid), memberSchema),
     transaction.get(getAccountPath(uid), accountSchema),
-    Promise.all(toolIds.map((toolId) => transaction.get(getToolPath(toolId), toolSchema))),
+    transaction.getAll(toolIds.map(getToolPath), toolSchema),
   ]);
   if (!owner || !account) return;
 

@@ -68,8 +68,9 @@ export function useToolSuggestions({
 
   const applyPhotoSuggestion = useEffectEvent(() => {
     if (!suggestion || photoUrl === applied?.photoUrl) return;
-    // The member's own name for the tool outranks the photo.
-    const namedTool = isSuggested("name") ? undefined : matchCatalogEntry(values.name);
+    // A name that stays in the form outranks the photo, so that the fields describe one tool.
+    const isNameReplaced = isSuggested("name") && suggestion.name !== undefined;
+    const namedTool = isNameReplaced ? undefined : matchCatalogEntry(values.name);
     const tool: Partial<SuggestedTool> = namedTool ?? suggestion;
     storeApplied({ ...applied, ...fillFields(omit(tool, [...touchedFields.current])), photoUrl });
   });
@@ -93,8 +94,9 @@ export function useToolSuggestions({
   }
 
   function clearSuggestedFields() {
-    for (const field of SUGGESTIBLE_FIELDS.filter(isSuggested))
+    for (const field of SUGGESTIBLE_FIELDS.filter(isSuggested)) {
       setValue(field, EMPTY_TOOL_DRAFT[field]);
+    }
     storeApplied({ photoUrl: applied?.photoUrl });
   }
 
