@@ -1,3 +1,5 @@
+import "./sharing.css";
+
 import { captureRef } from "react-native-view-shot";
 
 import type { Sharing } from "@/types/adapters";
