@@ -11,7 +11,7 @@ import {
   signIn,
   test,
 } from "../support/browser";
-import { createMember, generateCredentials } from "../support/members";
+import { createAuthUser, createMember, generateCredentials } from "../support/members";
 
 async function submitProfileStep(page, homeAddress) {
   await getField(page, "Name").fill("Ana Ruiz");
@@ -131,6 +131,18 @@ test("an interrupted sign-up resumes after a restart", async ({ server, openApp 
   await getButton(page, "Create account").click();
 
   await expect(getButton(page, "Quick actions")).toBeVisible();
+});
+
+test("signing in without a profile resumes the sign-up", async ({ server, openApp }) => {
+  const { email, password } = await createAuthUser(server);
+  const page = await openApp(null, { path: "/invite" });
+
+  await getButton(page, "Sign in").click();
+  await getField(page, "Email").fill(email);
+  await getField(page, "Password").fill(password);
+  await getButton(page, "Sign in").click();
+
+  await expect(getText(page, "Finish signing up")).toBeVisible();
 });
 
 test("a wrong password shows an inline error", async ({ server, openApp }) => {

@@ -39,6 +39,11 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
     else navigation.dispatch(action);
   });
 
+  function openSignIn() {
+    const email = signUp.credentialsForm.getValues("email");
+    navigation.navigate("SignIn", { email }, { pop: true });
+  }
+
   if (hasSignedOut) return null;
   const Step = step === "profile" ? SignUpProfileStep : SignUpAccountStep;
   return (
@@ -46,11 +51,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
       {isResuming ? (
         <SignOutLink />
       ) : (
-        <PromptLink
-          prompt="Already a member?"
-          label="Sign in"
-          onPress={() => navigation.navigate("SignIn", undefined, { pop: true })}
-        />
+        <PromptLink prompt="Already a member?" label="Sign in" onPress={openSignIn} />
       )}
     </Step>
   );

@@ -77,7 +77,7 @@ export function PinPicker({
         />
       </View>
       <Text variant="caption" color="muted">
-        Tap the map, drag the pin or use the arrows.
+        Tap the map, hold and drag the pin, or use the arrows.
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button

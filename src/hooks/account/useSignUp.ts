@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { use, useState } from "react";
 import { z } from "zod";
 
@@ -22,12 +23,20 @@ function getInviteOutcome(inviteCode?: string | null, inviterName?: string | nul
   return inviteCode?.trim() ? "We didn't recognize that invite code, but you're in." : undefined;
 }
 
+/** The session of an earlier sign-up: one that was open on mount, or opened on another screen. */
+function useInterruptedSession() {
+  const session = use(SessionContext);
+  const isFocused = useIsFocused();
+  const [interruptedSession, setInterruptedSession] = useState(session);
+  if (session && !isFocused && !interruptedSession) setInterruptedSession(session);
+  return interruptedSession;
+}
+
 /** The state of both sign-up steps, kept together so that going back loses nothing. */
 export function useSignUp() {
   const services = useServices();
   const createProfile = useCommand("createProfile");
-  // A session that exists on mount belongs to a sign-up that was interrupted.
-  const [interruptedSession] = useState(use(SessionContext));
+  const interruptedSession = useInterruptedSession();
   const [draft] = useState(() => interruptedSession && readProfileDraft(interruptedSession));
   const [step, setStep] = useState<"profile" | "account">("profile");
   const home = useHomeLocation(null, draft?.home ?? null);
