@@ -1,11 +1,13 @@
 import { range } from "es-toolkit";
 
-import { expect, getButton, getField, getText, test } from "../support/browser";
+import { allowConsoleError, expect, getButton, getField, getText, test } from "../support/browser";
 import { createToolsAround, getToolButton, scrollUntilVisible } from "../support/discovery";
 import { completeHandoff, createLoan } from "../support/loans";
 import { createMember } from "../support/members";
 import { reserveNeighborhood } from "../support/neighborhoods";
 import { createTool } from "../support/tools";
+
+const COUNT_URL = /:runAggregationQuery/;
 
 async function createToolInAnotherZip(server, name) {
   const neighborhood = await reserveNeighborhood(server.db);
@@ -56,6 +58,44 @@ test("a typo offers a spelling, which becomes a recent search", async ({ server,
 
   await getButton(page, "Clear search").click();
   await expect(getButton(page, "dethatcher")).toBeVisible();
+});
+
+test("a slow answer does not replace a newer one", async ({ server, openApp }) => {
+  await createToolsAround(server, [
+    { name: "Gimlet", distanceKm: 1 },
+    { name: "Drawknife", distanceKm: 1 },
+  ]);
+  const page = await openSearch(server, openApp, "");
+  await page.route(COUNT_URL, async (route) => {
+    if (route.request().postData().includes("gimlet")) {
+      await getField(page, "Search tools").fill("drawknife");
+      await expect(getToolButton(page, "Drawknife")).toBeVisible();
+    }
+    await route.continue();
+  });
+  const slowResponse = page.waitForResponse((response) =>
+    Boolean(response.request().postData()?.includes("gimlet")),
+  );
+
+  await getField(page, "Search tools").fill("gimlet");
+  await (await slowResponse).finished();
+
+  await expect(getToolButton(page, "Drawknife")).toBeVisible();
+  await expect(getToolButton(page, "Gimlet")).toBeHidden();
+});
+
+test("a failed search says so, and can be tried again", async ({ server, openApp }) => {
+  await createToolsAround(server, [{ name: "Scythe", distanceKm: 1 }]);
+  const page = await openSearch(server, openApp, "");
+  allowConsoleError(page, /status of 500|Non-fatal crash/);
+  await page.route(COUNT_URL, (route) => route.fulfill({ status: 500, json: {} }));
+  await getField(page, "Search tools").fill("scythe");
+  await expect(getText(page, "That didn't load")).toBeVisible();
+
+  await page.unroute(COUNT_URL);
+  await getButton(page, "Try again").click();
+
+  await expect(getToolButton(page, "Scythe")).toBeVisible();
 });
 
 test("fifty mini-maps take no gestures, and each recycled row shows its own pin", async ({
