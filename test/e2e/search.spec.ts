@@ -66,19 +66,18 @@ test("a slow answer does not replace a newer one", async ({ server, openApp }) =
     { name: "Drawknife", distanceKm: 1 },
   ]);
   const page = await openSearch(server, openApp, "");
-  await page.route(COUNT_URL, async (route) => {
-    if (route.request().postData().includes("gimlet")) {
-      await getField(page, "Search tools").fill("drawknife");
-      await expect(getToolButton(page, "Drawknife")).toBeVisible();
-    }
-    await route.continue();
+  let delayedRoute;
+  await page.route(COUNT_URL, (route) => {
+    if (delayedRoute || !route.request().postData().includes("gimlet")) return route.continue();
+    delayedRoute = route;
   });
-  const slowResponse = page.waitForResponse((response) =>
-    Boolean(response.request().postData()?.includes("gimlet")),
-  );
-
   await getField(page, "Search tools").fill("gimlet");
-  await (await slowResponse).finished();
+  await expect.poll(() => delayedRoute !== undefined).toBe(true);
+  await getField(page, "Search tools").fill("drawknife");
+  await expect(getToolButton(page, "Drawknife")).toBeVisible();
+
+  await delayedRoute.continue();
+  await (await delayedRoute.request().response()).finished();
 
   await expect(getToolButton(page, "Drawknife")).toBeVisible();
   await expect(getToolButton(page, "Gimlet")).toBeHidden();
