@@ -17,9 +17,14 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    // An ID token outlives suspension and deletion, so the member's status decides.
+    // An ID token outlives a password reset, suspension and deletion, so the member's profile decides.
+    function isSignInValid() {
+      let validFrom = getMember(request.auth.uid).get('signInsValidFrom', timestamp.value(0));
+      return request.auth.token.auth_time * 1000 >= validFrom.toMillis();
+    }
+
     function isActiveMember() {
-      return request.auth != null && getMember(request.auth.uid).status == 'active';
+      return request.auth != null && getMember(request.auth.uid).status == 'active' && isSignInValid();
     }
 
     function isOwner(uid) {
@@ -46,7 +51,7 @@ service cloud.firestore {
       allow get: if isCaller(uid) || isActiveMember();
 
       match /private/account {
-        allow get: if isCaller(uid);
+        allow get: if isCaller(uid) && (resource == null || isSignInValid());
       }
 
       match /private/preferences {

@@ -19,6 +19,8 @@ export const memberSchema = z.object({
   lentCount: z.number(),
   borrowedCount: z.number(),
   onTimeReturnCount: z.number(),
+  /** ID tokens from a sign-in before this time are rejected, although they have not expired. */
+  signInsValidFrom: timestampSchema.optional(),
   createdAt: timestampSchema,
 });
 export type Member = z.infer<typeof memberSchema>;

@@ -14,7 +14,7 @@ import { noticeCategorySchema } from "@domain/notices/notice";
 
 import { ACTIVE_MEMBERS, setUpRules } from "../support/rules";
 
-const { expectAllowedOnlyFor, expectDenied } = setUpRules({
+const { expectAllowedOnlyFor, expectDenied, seedDocuments } = setUpRules({
   "users/owner/notices/notice": { title: "Approved", isRead: false },
   "users/owner/neighbors/item": { displayName: "Partner" },
   "users/owner/savedTools/item": { name: "Drill" },
@@ -57,6 +57,14 @@ describe("an account, with its email, address and home point", () => {
 
   test("cannot be written", () => expectDenied((db) => updateDoc(doc(db, path), { homeLat: 1 })));
 });
+
+test.each(["private/account", "notices/notice"])(
+  "%s cannot be read with a token from before a password reset",
+  async (path) => {
+    await seedDocuments({ "users/owner": { status: "active", signInsValidFrom: new Date() } });
+    await expectDenied((db) => getDoc(doc(db, "users/owner", path)));
+  },
+);
 
 describe("preferences", () => {
   const path = "users/owner/private/preferences";

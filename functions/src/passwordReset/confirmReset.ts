@@ -1,8 +1,12 @@
 import { timingSafeEqual } from "node:crypto";
 
+import { startOfSecond } from "date-fns/startOfSecond";
+
 import { DomainError, parseInput } from "@domain/common/errors";
+import { getMemberPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
 import { resetConfirmationSchema } from "@domain/members/credentials";
+import { memberSchema } from "@domain/members/member";
 
 import type { Caller } from "../core/caller";
 import type { Server } from "../core/server";
@@ -29,6 +33,15 @@ function consumeResetCode(server: Server, email: string, code: string): Promise<
   });
 }
 
+/** Revoking refresh tokens leaves issued ID tokens valid for up to an hour. */
+function revokeIdTokens(server: Server, uid: string): Promise<void> {
+  return runTransaction(server, async ({ transaction, now }) => {
+    const member = await transaction.get(getMemberPath(uid), memberSchema);
+    // A token's `auth_time` is in whole seconds.
+    if (member) transaction.update(getMemberPath(uid), { signInsValidFrom: startOfSecond(now) });
+  });
+}
+
 /** Sets a new password and revokes every sign-in. All failed checks share one error. */
 export async function confirmReset(server: Server, _caller: Caller | null, data: unknown) {
   const { email, code, newPassword } = parseInput(resetConfirmationSchema, data);
@@ -43,6 +56,7 @@ export async function confirmReset(server: Server, _caller: Caller | null, data:
   const { uid } = await server.auth.getUserByEmail(email);
   await server.auth.updateUser(uid, { password: newPassword });
   await server.auth.revokeRefreshTokens(uid);
+  await revokeIdTokens(server, uid);
   await deletePushTokens(server, uid);
   return {};
 }

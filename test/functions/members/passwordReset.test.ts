@@ -113,6 +113,12 @@ describe("confirmReset", () => {
     expect(revokeRefreshTokens).toHaveBeenCalledWith(member.uid);
   });
 
+  it("invalidates the ID tokens that were already issued", async () => {
+    await submitCode(getLastCode());
+    const { signInsValidFrom } = await server.readDocument(`users/${member.uid}`);
+    expect(signInsValidFrom.toDate()).toEqual(server.getNow());
+  });
+
   it("deletes the member's push tokens", async () => {
     await server.runCommand(member, "registerPushToken", { platform: "ios", token: "ab12" });
     await submitCode(getLastCode());
