@@ -75,7 +75,7 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
     }
     if (query.status === "ready" && entries.length === 0) {
       return (
-        <ScrollView tabIndex={0}>
+        <ScrollView tabIndex={0} contentContainerClassName="grow justify-center">
           <EmptyState
             illustration="messages"
             title="Say hello"

@@ -7,11 +7,13 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { useConversation } from "@/hooks/chat/useConversation";
+import { useNow } from "@/hooks/useNow";
 
 import type { ScreenProps } from "../navigation/stack";
 import { ChatBody } from "./ChatBody";
 
 export function ChatScreen({ navigation, route }: ScreenProps<"Chat">) {
+  const now = useNow();
   const query = useConversation(route.params);
   const conversation = query.data;
   const { otherId, otherName, subject } = conversation ?? {};
@@ -57,6 +59,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<"Chat">) {
       {subject && (
         <ChatSubjectBar
           subject={subject}
+          now={now}
           onPress={() =>
             subject.type === "loan"
               ? navigation.navigate("RequestDetail", { loanId: subject.loan.id })

@@ -2,7 +2,10 @@ import { View } from "react-native";
 
 import type { ConversationSummary } from "@domain/chat/summary";
 import { formatDateRange } from "@domain/common/dates";
+import { applyDeadline } from "@domain/loans/stateMachine";
+import { getLoanStatus } from "@domain/loans/status";
 
+import { LoanStatusPill } from "../loans/LoanStatusPill";
 import { Icon } from "../ui/Icon";
 import { IconCircle } from "../ui/IconCircle";
 import { Photo } from "../ui/Photo";
@@ -11,10 +14,11 @@ import { Touchable } from "../ui/Touchable";
 
 interface ChatSubjectBarProps {
   subject: NonNullable<ConversationSummary["subject"]>;
+  now: Date;
   onPress: () => void;
 }
 
-export function ChatSubjectBar({ subject, onPress }: ChatSubjectBarProps) {
+export function ChatSubjectBar({ subject, now, onPress }: ChatSubjectBarProps) {
   const isLoan = subject.type === "loan";
   return (
     <Touchable
@@ -35,7 +39,14 @@ export function ChatSubjectBar({ subject, onPress }: ChatSubjectBarProps) {
           {isLoan ? formatDateRange(subject.loan) : "Neighbor SOS"}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
+      <View className="max-w-[45%] flex-row items-center gap-1">
+        {isLoan && (
+          <View className="shrink">
+            <LoanStatusPill status={getLoanStatus(applyDeadline(subject.loan, now), now)} />
+          </View>
+        )}
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </View>
     </Touchable>
   );
 }

@@ -1,18 +1,24 @@
+import { maxBy } from "es-toolkit";
 import { collection, orderBy, query, where } from "firebase/firestore";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { getMessagesPath, type ConversationRef } from "@domain/chat/conversation";
 import { messageSchema } from "@domain/chat/message";
+import { summarizeLoan, summarizeThread, type ConversationSummary } from "@domain/chat/summary";
 import { getThreadPath, threadSchema } from "@domain/chat/thread";
 import { loanSchema } from "@domain/loans/loan";
 
 import { createCollectionQuery, createDocumentQuery } from "../core/dataQuery";
+import type { OfflineCache } from "../core/offlineCache";
+import { findCachedLoanCopies } from "../loans/loanQueries";
+
+const LIST_KEY_PREFIX = "chatLists/";
 
 /** Ordering by the last message also omits the conversations that have none. */
 function defineChatListQuery<T>(name: ConversationRef["collection"], schema: z.ZodType<T>) {
   return (field: "participantIds" | "unreadBy", uid: string, maxCount: number) =>
     createCollectionQuery({
-      key: `chats/${name}/${field}`,
+      key: `${LIST_KEY_PREFIX}${name}/${field}`,
       schema,
       maxCount,
       buildQuery: (db) =>
@@ -39,4 +45,24 @@ export function createMessagesQuery(conversationRef: ConversationRef, maxCount: 
     maxCount,
     buildQuery: (db) => query(collection(db, path), orderBy("sentAt", "desc")),
   });
+}
+
+/** Finds a conversation in the cached lists, so that a chat opened from one works offline. */
+export function findCachedConversation(
+  offlineCache: OfflineCache,
+  { collection: name, conversationId }: ConversationRef,
+  viewerId: string,
+): ConversationSummary | undefined {
+  function findCopies<T extends { id: string }>(schema: z.ZodType<T>): T[] {
+    const lists = offlineCache.readAll(LIST_KEY_PREFIX + name, z.array(schema));
+    return lists.flatMap((list) => list.filter(({ id }) => id === conversationId));
+  }
+
+  if (name === "threads") {
+    const [thread] = findCopies(threadSchema);
+    return thread && summarizeThread(thread, viewerId);
+  }
+  const copies = [...findCopies(loanSchema), ...findCachedLoanCopies(offlineCache, conversationId)];
+  const loan = maxBy(copies, ({ updatedAt }) => updatedAt.getTime());
+  return loan && summarizeLoan(loan, viewerId);
 }

@@ -2,16 +2,14 @@ import { range } from "es-toolkit";
 import * as logger from "firebase-functions/logger";
 
 import { LIMITS } from "@domain/limits";
-import { buildNoticeDocument } from "@functions/notices/createNotice";
 import { pushNotice } from "@functions/notices/pushNotice";
-import { deletePushTokens, queryPushTokens } from "@functions/notices/pushTokens";
+import { deletePushTokens } from "@functions/notices/pushTokens";
 
 import { createMember } from "../../support/members";
+import { readPushTokens, writeNotice } from "../../support/notices";
 import { createTestServer } from "../../support/server";
 
 jest.mock("firebase-functions/logger");
-
-const CONTENT = { category: "loans", title: "Approved", body: "Ben said yes.", link: "/loans/1" };
 
 const pushSender = { send: jest.fn() };
 const server = createTestServer({ adapters: { pushSender } });
@@ -29,27 +27,15 @@ function registerToken(member, token) {
   return server.runCommand(member, "registerPushToken", { platform: "android", token });
 }
 
-async function readTokens(member) {
-  const { docs } = await queryPushTokens(server.db, member.uid).get();
-  return docs.map((snapshot) => snapshot.get("token")).sort();
-}
-
-/** Resolves to the parameters of the notice's trigger. */
-async function writeNotice({ uid }, overrides = {}) {
-  const notice = buildNoticeDocument({ ...CONTENT, ...overrides }, server.getNow());
-  const { id } = await server.db.collection(`users/${uid}/notices`).add(notice);
-  return { uid, noticeId: id };
-}
-
 describe("push tokens", () => {
   it("moves a shared phone's token to the member who signed in last", async () => {
     const ben = await createMember(server);
 
     await registerToken(ben, "phone");
-    await pushNotice(server, await writeNotice(ana));
+    await pushNotice(server, await writeNotice(server, ana));
 
     expect(pushSender.send).not.toHaveBeenCalled();
-    expect(await readTokens(ben)).toEqual(["phone"]);
+    expect(await readPushTokens(server, ben)).toEqual(["phone"]);
   });
 
   it("unregisters only the given token", async () => {
@@ -57,13 +43,13 @@ describe("push tokens", () => {
 
     await server.runCommand(ana, "unregisterPushToken", { token: "phone" });
 
-    expect(await readTokens(ana)).toEqual(["tablet"]);
+    expect(await readPushTokens(server, ana)).toEqual(["tablet"]);
   });
 
   it("does not unregister another member's token", async () => {
     await server.runCommand(await createMember(server), "unregisterPushToken", { token: "phone" });
 
-    expect(await readTokens(ana)).toEqual(["phone"]);
+    expect(await readPushTokens(server, ana)).toEqual(["phone"]);
   });
 
   it("evicts the oldest token at the limit", async () => {
@@ -74,7 +60,7 @@ describe("push tokens", () => {
       await registerToken(ana, token);
     }
 
-    expect(await readTokens(ana)).toEqual(newerTokens);
+    expect(await readPushTokens(server, ana)).toEqual(newerTokens);
   });
 
   it("deletes all of a member's tokens", async () => {
@@ -82,13 +68,13 @@ describe("push tokens", () => {
 
     await deletePushTokens(server, ana.uid);
 
-    expect(await readTokens(ana)).toEqual([]);
+    expect(await readPushTokens(server, ana)).toEqual([]);
   });
 });
 
 describe("pushNotice", () => {
   it("sends the notice's text, link and recipient", async () => {
-    const params = await writeNotice(ana);
+    const params = await writeNotice(server, ana);
 
     await pushNotice(server, params);
 
@@ -103,7 +89,7 @@ describe("pushNotice", () => {
 
   it("pushes once per device when the trigger repeats", async () => {
     await registerToken(ana, "tablet");
-    const params = await writeNotice(ana);
+    const params = await writeNotice(server, ana);
 
     await pushNotice(server, params);
     await pushNotice(server, params);
@@ -117,8 +103,8 @@ describe("pushNotice", () => {
   it("skips muted categories only", async () => {
     await server.db.doc(`users/${ana.uid}/private/preferences`).set({ mutedCategories: ["sos"] });
 
-    await pushNotice(server, await writeNotice(ana, { category: "sos", title: "Muted" }));
-    await pushNotice(server, await writeNotice(ana));
+    await pushNotice(server, await writeNotice(server, ana, { category: "sos", title: "Muted" }));
+    await pushNotice(server, await writeNotice(server, ana));
 
     expect(pushSender.send.mock.calls).toMatchObject([[{ title: "Approved" }]]);
   });
@@ -126,7 +112,7 @@ describe("pushNotice", () => {
   it("truncates text to fit the services' payload limit", async () => {
     await pushNotice(
       server,
-      await writeNotice(ana, { title: "🔨".repeat(500), body: "🔨".repeat(2000) }),
+      await writeNotice(server, ana, { title: "🔨".repeat(500), body: "🔨".repeat(2000) }),
     );
 
     expect(Buffer.byteLength(JSON.stringify(pushSender.send.mock.calls[0][0]))).toBeLessThan(3000);
@@ -138,9 +124,9 @@ describe("pushNotice", () => {
       token === "phone" ? "invalidToken" : "sent",
     );
 
-    await pushNotice(server, await writeNotice(ana));
+    await pushNotice(server, await writeNotice(server, ana));
 
-    expect(await readTokens(ana)).toEqual(["tablet"]);
+    expect(await readPushTokens(server, ana)).toEqual(["tablet"]);
   });
 
   it("keeps a token that was registered again during the send", async () => {
@@ -150,17 +136,17 @@ describe("pushNotice", () => {
       return "invalidToken";
     });
 
-    await pushNotice(server, await writeNotice(ana));
+    await pushNotice(server, await writeNotice(server, ana));
 
-    expect(await readTokens(ana)).toEqual(["phone"]);
+    expect(await readPushTokens(server, ana)).toEqual(["phone"]);
   });
 
   it("logs a failed send and keeps the token", async () => {
     pushSender.send.mockRejectedValue(new Error("Service unavailable"));
 
-    await pushNotice(server, await writeNotice(ana));
+    await pushNotice(server, await writeNotice(server, ana));
 
     expect(logger.error).toHaveBeenCalledTimes(1);
-    expect(await readTokens(ana)).toEqual(["phone"]);
+    expect(await readPushTokens(server, ana)).toEqual(["phone"]);
   });
 });
