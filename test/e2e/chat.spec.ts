@@ -29,6 +29,22 @@ async function createLoanChat(server) {
   return { ana, ben, loan, ref, path: createChatLink(ref) };
 }
 
+/** A chat of more than one page, from "Note 0." to "Note 44.". */
+async function createLongChat(server) {
+  const { ana, ben, ref, path } = await createDirectChat(server);
+  const batch = server.db.batch();
+  for (const index of range(45)) {
+    batch.create(server.db.collection(getMessagesPath(ref)).doc(), {
+      senderId: ben.uid,
+      text: `Note ${index}.`,
+      sentAt: subMinutes(new Date(), 10 * (45 - index)),
+      readBy: [ben.uid, ana.uid],
+    });
+  }
+  await batch.commit();
+  return { ana, path };
+}
+
 async function submitMessage(page, text) {
   await getField(page, "Message").fill(text);
   await getButton(page, "Send").click();
@@ -124,17 +140,7 @@ test("Messages lists chats with unread counts until they are read", async ({ ser
 });
 
 test("scrolling to the top loads earlier messages", async ({ server, openApp }) => {
-  const { ana, ben, ref, path } = await createDirectChat(server);
-  const batch = server.db.batch();
-  for (const index of range(45)) {
-    batch.create(server.db.collection(getMessagesPath(ref)).doc(), {
-      senderId: ben.uid,
-      text: `Note ${index}.`,
-      sentAt: subMinutes(new Date(), 10 * (45 - index)),
-      readBy: [ben.uid, ana.uid],
-    });
-  }
-  await batch.commit();
+  const { ana, path } = await createLongChat(server);
   const page = await openApp(ana, { path });
   await expect(getText(page, "Note 44.")).toBeInViewport();
 
@@ -143,6 +149,18 @@ test("scrolling to the top loads earlier messages", async ({ server, openApp }) 
     await page.mouse.wheel(0, -1500);
     await expect(getText(page, "Note 0.")).toBeInViewport({ timeout: 300 });
   }).toPass();
+});
+
+test("sending while scrolled up scrolls to the new message", async ({ server, openApp }) => {
+  const { ana, path } = await createLongChat(server);
+  const page = await openApp(ana, { path });
+  await getText(page, "Note 44.").hover();
+  await page.mouse.wheel(0, -1500);
+  await expect(getText(page, "Note 44.")).not.toBeInViewport();
+
+  await submitMessage(page, "Got it");
+
+  await expect(getText(page, "Sent", { exact: true })).toBeInViewport();
 });
 
 test("a draft survives a restart", async ({ server, openApp }) => {

@@ -1,10 +1,7 @@
-import type { FlashListRef } from "@shopify/flash-list";
-import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import type { ConversationSummary } from "@domain/chat/summary";
-import type { TimelineEntry } from "@domain/chat/timeline";
 
 import { Composer } from "@/components/chat/Composer";
 import { HistoryStatus } from "@/components/chat/HistoryStatus";
@@ -39,17 +36,11 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
   const contactStatus = useContactStatus(otherId);
   const draft = useMessageDraft(conversation.ref);
   const { entries, query } = useTimeline(conversation);
-  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   useMarkConversationRead(conversation, query.isSynced);
 
   const canWrite = contactStatus === "available";
   const messages = entries.filter((entry) => entry.type === "message");
   const hasSentMessage = messages.some(({ status }) => status === "sent" || status === "read");
-
-  function sendMessage() {
-    draft.sendMessage();
-    listRef.current?.scrollToEnd();
-  }
 
   function renderRejection(messageId: string) {
     const item = outboxItems.find(({ id }) => id === messageId);
@@ -86,7 +77,6 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
     }
     return (
       <Timeline
-        ref={listRef}
         entries={entries}
         otherName={otherName}
         now={now}
@@ -122,7 +112,7 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
               errorMessage={draft.errorMessage}
               canSend={draft.canSend}
               onChangeText={draft.setText}
-              onSend={sendMessage}
+              onSend={draft.sendMessage}
             />
           ) : (
             <Banner

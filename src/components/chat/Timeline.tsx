@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { TimelineEntry } from "@domain/chat/timeline";
@@ -12,10 +12,14 @@ import { LoanEventCard } from "./LoanEventCard";
 import { MessageBubble } from "./MessageBubble";
 
 /** Starts at the newest row, and follows new rows while within 20% of a screen from the end. */
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  // A new message drops the oldest of a full page, and that offset correction stops an animation.
+  animateAutoScrollToBottom: false,
+};
 
 interface TimelineProps {
-  ref: Ref<FlashListRef<TimelineEntry>>;
   entries: TimelineEntry[];
   otherName: string;
   now: Date;
@@ -26,7 +30,6 @@ interface TimelineProps {
 }
 
 export function Timeline({
-  ref,
   entries,
   otherName,
   now,
@@ -35,6 +38,16 @@ export function Timeline({
   onStartReached,
   renderRejection,
 }: TimelineProps) {
+  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+  const lastEntry = entries.at(-1);
+  const isUnsent =
+    lastEntry?.type === "message" && ["sending", "waiting"].includes(lastEntry.status);
+  const unsentMessageId = isUnsent ? lastEntry.id : undefined;
+
+  useEffect(() => {
+    if (unsentMessageId) listRef.current?.scrollToEnd({ animated: false });
+  }, [unsentMessageId]);
+
   function renderEntry({ item: entry }: { item: TimelineEntry }) {
     switch (entry.type) {
       case "day":
@@ -59,7 +72,7 @@ export function Timeline({
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       role="log"
       aria-label={`Chat with ${otherName}`}
       tabIndex={0}

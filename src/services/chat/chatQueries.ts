@@ -10,7 +10,7 @@ import { loanSchema } from "@domain/loans/loan";
 
 import { createCollectionQuery, createDocumentQuery } from "../core/dataQuery";
 import type { OfflineCache } from "../core/offlineCache";
-import { findCachedLoanCopies } from "../loans/loanQueries";
+import { readCachedLoans } from "../loans/loanQueries";
 
 const LIST_KEY_PREFIX = "chatLists/";
 
@@ -53,16 +53,17 @@ export function findCachedConversation(
   { collection: name, conversationId }: ConversationRef,
   viewerId: string,
 ): ConversationSummary | undefined {
-  function findCopies<T extends { id: string }>(schema: z.ZodType<T>): T[] {
-    const lists = offlineCache.readAll(LIST_KEY_PREFIX + name, z.array(schema));
-    return lists.flatMap((list) => list.filter(({ id }) => id === conversationId));
-  }
-
+  const listKeyPrefix = LIST_KEY_PREFIX + name;
   if (name === "threads") {
-    const [thread] = findCopies(threadSchema);
+    const threads = offlineCache.readAll(listKeyPrefix, z.array(threadSchema)).flat();
+    const thread = threads.find(({ id }) => id === conversationId);
     return thread && summarizeThread(thread, viewerId);
   }
-  const copies = [...findCopies(loanSchema), ...findCachedLoanCopies(offlineCache, conversationId)];
+
+  const loans = offlineCache.readAll(listKeyPrefix, z.array(loanSchema)).flat();
+  const copies = [...loans, ...readCachedLoans(offlineCache)].filter(
+    ({ id }) => id === conversationId,
+  );
   const loan = maxBy(copies, ({ updatedAt }) => updatedAt.getTime());
   return loan && summarizeLoan(loan, viewerId);
 }
