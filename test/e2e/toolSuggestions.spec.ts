@@ -22,9 +22,8 @@ test.beforeEach(async ({ server, openApp }) => {
 test("check 8: a photo of a drill fills in an editable name and description", async ({
   server,
 }) => {
-  const { PHOTO_MODEL, PHOTO_DATA_DIRECTORY } = process.env;
   test.skip(
-    !PHOTO_MODEL || !PHOTO_DATA_DIRECTORY,
+    !process.env.PHOTO_MODEL || !process.env.PHOTO_DATA_DIRECTORY,
     "Requires PHOTO_MODEL and PHOTO_DATA_DIRECTORY.",
   );
 
