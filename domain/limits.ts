@@ -71,6 +71,7 @@ export const LIMITS = {
   reportDetailsMaxLength: 450,
 
   requestMaxBytes: 32 * 1024,
+  requestMaxDepth: 16,
   crashTextMaxLength: 4000,
   receiptRetentionDays: 90,
   outboxMaxItemCount: 200,

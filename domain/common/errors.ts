@@ -26,12 +26,16 @@ export class DomainError extends Error {
   }
 }
 
+/** Replaces zod's technical wording wherever a schema has no message of its own. */
+export const INVALID_INPUT_MESSAGE =
+  "Some of that information isn't valid. Check it and try again.";
+
 /** Parses `value` with `schema`, and throws the first issue as a `DomainError`. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, { error: () => INVALID_INPUT_MESSAGE });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new DomainError(

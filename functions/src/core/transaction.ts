@@ -1,10 +1,30 @@
-import type { DocumentData, Firestore, Query, Transaction } from "firebase-admin/firestore";
-import type { z } from "zod";
+import {
+  GrpcStatus,
+  type DocumentData,
+  type Firestore,
+  type Query,
+  type Transaction,
+} from "firebase-admin/firestore";
+import { z } from "zod";
 
 import { parseDocument } from "./documents";
 import type { Server } from "./server";
 
 const MAX_ATTEMPTS = 10;
+
+const closedTransactionErrorSchema = z.object({
+  code: z.literal(GrpcStatus.INVALID_ARGUMENT),
+  message: z.string().regex(/transaction.*(closed|expired)/i),
+});
+
+/**
+ * A read in a transaction that has lost a lock conflict fails with INVALID_ARGUMENT. The SDK
+ * retries that code for one wording only, and ABORTED always.
+ */
+function rethrowConflictAsAborted(error: Error): never {
+  const isConflict = closedTransactionErrorSchema.safeParse(error).success;
+  throw isConflict ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
 
 /**
  * A Firestore transaction that defers its writes. Firestore rejects a read after a write, which
@@ -71,7 +91,8 @@ export function runTransaction<T>(
   return server.db.runTransaction(
     async (firestoreTransaction) => {
       const transaction = new BufferedTransaction(server.db, firestoreTransaction);
-      const result = await callback({ ...server, transaction, now: server.getNow() });
+      const context = { ...server, transaction, now: server.getNow() };
+      const result = await callback(context).catch(rethrowConflictAsAborted);
       transaction.flushWrites();
       return result;
     },

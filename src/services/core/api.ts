@@ -34,8 +34,10 @@ export class Api {
     try {
       // The callable protocol would turn each undefined property into null; JSON drops them.
       const payload: unknown = JSON.parse(JSON.stringify(data));
-      return (await httpsCallable(this.functions, name, { timeout })(payload)).data;
+      const request = httpsCallable(this.functions, name, { timeout })(payload);
+      return (await this.connectivity.awaitResponse(request)).data;
     } catch (error) {
+      if (error instanceof NetworkError) throw error;
       const { data: rejection } = rejectionSchema.safeParse(error);
       if (rejection) {
         const { message, field } = rejection.details;

@@ -1,9 +1,14 @@
+import { withTimeout } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { NetworkError } from "@/utils/networkError";
+
 const OFFLINE_PROBE_INTERVAL_MS = 5000;
+const STALL_TIMEOUT_MS = 5000;
+const PROBE_TIMEOUT_MS = 10_000;
 
 interface ConnectivityOptions {
-  /** Resolves if the server answers, and rejects on a failure or timeout. */
+  /** Resolves if the server answers. */
   probeServer: () => Promise<unknown>;
   /** Runs after a successful probe, before the state turns back to online. */
   onReconnect: () => Promise<void>;
@@ -28,19 +33,45 @@ export class Connectivity {
     return this.pendingCheck;
   }
 
+  /** Probes the server after `STALL_TIMEOUT_MS`, unless the returned function is called first. */
+  startStallTimer(): () => void {
+    const stallTimer = setTimeout(() => void this.check(), STALL_TIMEOUT_MS);
+    return () => clearTimeout(stallTimer);
+  }
+
+  /** Settles like `request`, or rejects with a `NetworkError` once the state turns to offline. */
+  awaitResponse<T>(request: Promise<T>): Promise<T> {
+    const cancelStallTimer = this.startStallTimer();
+    let unsubscribe: () => void;
+    return new Promise<T>((resolve, reject) => {
+      unsubscribe = this.store.subscribe(({ isOnline }) => {
+        if (!isOnline) reject(new NetworkError());
+      });
+      request.then(resolve, reject);
+    }).finally(() => {
+      cancelStallTimer();
+      unsubscribe();
+    });
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.probeTimer);
   }
 
+  private async connect(): Promise<void> {
+    await this.options.probeServer();
+    if (!this.isOnline && !this.isStopped) await this.options.onReconnect();
+  }
+
+  /** The SDK's own timeout starts only once it has an ID token, whose refresh can stall too. */
   private async runProbe(): Promise<boolean> {
     clearTimeout(this.probeTimer);
-    const isOnline = await this.options.probeServer().then(
+    const isOnline = await withTimeout(() => this.connect(), PROBE_TIMEOUT_MS).then(
       () => true,
       () => false,
     );
     if (this.isStopped) return isOnline;
-    if (isOnline && !this.isOnline) await this.options.onReconnect();
     if (!isOnline) this.probeTimer = setTimeout(() => void this.check(), OFFLINE_PROBE_INTERVAL_MS);
 
     this.pendingCheck = undefined;

@@ -85,13 +85,16 @@ export class LiveQueries {
   private subscribe<T>(query: DataQuery<T>): Unsubscribe {
     const { connectivity, firebase, reportError } = this.services;
     let isSynced = false;
+    let isActive = true;
     this.updateState(query, { isSynced, hasFailed: false });
+    const cancelStallTimer = connectivity.startStallTimer();
 
-    return query.subscribe(firebase.db, {
+    const unsubscribe = query.subscribe(firebase.db, {
       onData: (data, isFromServer) => {
         // After an offline start the SDK reports everything as empty. Keep the cached data.
         if (!isFromServer && !isSynced) return;
         isSynced = true;
+        cancelStallTimer();
         this.updateState(query, { data, isSynced, hasFailed: false });
         if (isFromServer) this.offlineCache.write(query, data).catch(reportError);
         if (isFromServer !== connectivity.isOnline) void connectivity.check();
@@ -100,8 +103,14 @@ export class LiveQueries {
         const subscription = this.subscriptions.get(query.key);
         if (subscription) subscription.hasFailed = true;
         if (await connectivity.check()) reportError(error);
-        if (subscription?.hasFailed) this.updateState(query, { isSynced: false, hasFailed: true });
+        if (isActive) this.updateState(query, { isSynced: false, hasFailed: true });
       },
     });
+
+    return () => {
+      isActive = false;
+      cancelStallTimer();
+      unsubscribe();
+    };
   }
 }

@@ -1,10 +1,10 @@
-import { sortBy, sumBy } from "es-toolkit";
+import { groupBy, maxBy, sortBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import { LIMITS } from "@domain/limits";
 
 import type { DataQuery } from "./dataQuery";
-import type { MemberStorage } from "./memberStorage";
+import { STORAGE_PREFIX, type KeyValueStore, type MemberStorage } from "./memberStorage";
 
 const KEY_PREFIX = "cache/";
 /** Eviction parses every entry, so it frees enough room to run rarely. */
@@ -12,7 +12,31 @@ const EVICTION_TARGET_LENGTH = LIMITS.offlineCacheMaxLength * 0.75;
 
 const entrySchema = z.object({ savedAt: z.number(), isPinned: z.boolean(), data: z.unknown() });
 
-/** The last server result of each cached query, bounded by evicting the least recently saved. */
+/** The first segment of the query key in `storageKey`, such as "browse" or "loans". */
+function getGroupName(storageKey: string): string {
+  return storageKey.split(/[/#]/)[1] ?? "";
+}
+
+/**
+ * Removes the cache of every member but `currentUid`. Firebase Auth can end a session without a
+ * sign-out, as after a password reset. Drafts and unsent items stay for that member's return.
+ */
+export async function removeOtherMembersCaches(
+  store: KeyValueStore,
+  currentUid: string | null,
+): Promise<void> {
+  const cacheKeyPattern = new RegExp(`^${STORAGE_PREFIX}([^/]+)/${KEY_PREFIX}`);
+  const staleKeys = (await store.getAllKeys()).filter((key) => {
+    const uid = cacheKeyPattern.exec(key)?.[1];
+    return uid !== undefined && uid !== currentUid;
+  });
+  if (staleKeys.length > 0) await store.multiRemove(staleKeys);
+}
+
+/**
+ * The last server result of each cached query. Eviction takes the oldest entry of the largest
+ * group, so that browsing many tools never displaces the member's loans and chats.
+ */
 export class OfflineCache {
   constructor(private readonly storage: MemberStorage) {}
 
@@ -49,14 +73,22 @@ export class OfflineCache {
     let totalLength = sumBy(keys, (key) => this.storage.getLength(key));
     if (totalLength <= LIMITS.offlineCacheMaxLength) return;
 
-    const candidates = keys
-      .map((key) => ({ key, savedAt: 0, isPinned: false, ...this.storage.read(key, entrySchema) }))
-      .filter((entry) => !entry.isPinned);
+    const entries = keys.map((key) => ({
+      key,
+      length: this.storage.getLength(key),
+      savedAt: 0,
+      isPinned: false,
+      ...this.storage.read(key, entrySchema),
+    }));
+    const candidates = sortBy(entries, ["savedAt"]).filter((entry) => !entry.isPinned);
+    const groups = Object.values(groupBy(candidates, ({ key }) => getGroupName(key)));
     const removals: Promise<void>[] = [];
-    for (const { key } of sortBy(candidates, ["savedAt"])) {
-      if (totalLength <= EVICTION_TARGET_LENGTH) break;
-      totalLength -= this.storage.getLength(key);
-      removals.push(this.storage.remove(key));
+    while (totalLength > EVICTION_TARGET_LENGTH) {
+      const largestGroup = maxBy(groups, (group) => sumBy(group, ({ length }) => length));
+      const oldestEntry = largestGroup?.shift();
+      if (!oldestEntry) break;
+      totalLength -= oldestEntry.length;
+      removals.push(this.storage.remove(oldestEntry.key));
     }
     await Promise.all(removals);
   }

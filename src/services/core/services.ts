@@ -13,8 +13,6 @@ import { Api } from "./api";
 import { Connectivity } from "./connectivity";
 import type { KeyValueStore } from "./memberStorage";
 
-const PROBE_TIMEOUT_MS = 10_000;
-
 interface ServiceDependencies {
   settings: Settings;
   adapters: Adapters;
@@ -32,7 +30,7 @@ export interface Services extends ServiceDependencies {
 }
 
 function createConnectivity({ db, functions }: FirebaseClient): Connectivity {
-  const callApi = httpsCallable(functions, "api", { timeout: PROBE_TIMEOUT_MS });
+  const callApi = httpsCallable(functions, "api");
   return new Connectivity({
     probeServer: () => callApi({ command: "ping", id: "ping" }),
     // On phones Firestore gets no network events, and would wait out a backoff of up to a minute.

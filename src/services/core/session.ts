@@ -1,12 +1,14 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { onAuthStateChanged, signOut } from "firebase/auth";
 
+import { idSchema } from "@domain/common/schemas";
+
 import type { Unsubscribe } from "@/types/adapters";
 
 import { Outbox } from "../outbox/outbox";
 import { LiveQueries } from "./liveQueries";
 import { MemberStorage, STORAGE_PREFIX } from "./memberStorage";
-import { OfflineCache } from "./offlineCache";
+import { OfflineCache, removeOtherMembersCaches } from "./offlineCache";
 import type { Services } from "./services";
 
 const LAST_UID_KEY = `${STORAGE_PREFIX}lastUid`;
@@ -56,21 +58,25 @@ export function subscribeToUid(
   listener: (uid: string | null) => void,
 ): Unsubscribe {
   let hasAuthAnswered = false;
-  keyValueStore.getItem(LAST_UID_KEY).then((lastUid) => {
+  keyValueStore.getItem(LAST_UID_KEY).then((storedUid) => {
+    const { data: lastUid } = idSchema.safeParse(storedUid);
     if (lastUid && !hasAuthAnswered) listener(lastUid);
   }, reportError);
 
   return onAuthStateChanged(firebase.auth, (user) => {
     hasAuthAnswered = true;
-    keyValueStore.setItem(LAST_UID_KEY, user?.uid ?? "").catch(reportError);
-    listener(user?.uid ?? null);
+    const uid = user?.uid ?? null;
+    keyValueStore.setItem(LAST_UID_KEY, uid ?? "").catch(reportError);
+    listener(uid);
+    removeOtherMembersCaches(keyValueStore, uid).catch(reportError);
   });
 }
 
 /** Signs out, and deletes the member's cache, drafts, unsent items and files from this phone. */
-export async function endSession({ adapters, firebase }: Services, session: Session) {
+export async function endSession({ adapters, firebase, reportError }: Services, session: Session) {
   session.outbox.close();
-  await session.storage.clear();
+  // A storage failure must not leave the member signed in on a shared phone.
+  await session.storage.clear().catch(reportError);
+  await adapters.fileStorage.deleteDirectory(session.uid).catch(reportError);
   await signOut(firebase.auth);
-  await adapters.fileStorage.deleteDirectory(session.uid);
 }

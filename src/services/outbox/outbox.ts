@@ -13,9 +13,17 @@ import { sendItem } from "./sendItem";
 
 const RETRY_BASE_DELAY_MS = 250;
 const RETRY_MAX_DELAY_MS = 60_000;
+const QUEUED = { status: "queued" } as const;
 
 export type SubmitOutcome<Result> = { status: "sent"; result: Result } | { status: "queued" };
 type AttemptOutcome = SubmitOutcome<unknown> | { status: "rejected"; error: DomainError };
+
+/** Clears the photo URLs too, since the server deletes an upload that stays unused for days. */
+function resetItem(item: OutboxItem): OutboxItem {
+  if (item.kind === "message") return { ...item, rejection: null };
+  const photos = item.photos.map((photo) => ({ ...photo, url: null }));
+  return { ...item, photos, rejection: null };
+}
 
 /** A durable queue that sends each item exactly once, in order per `orderingKey`. */
 export class Outbox {
@@ -44,8 +52,8 @@ export class Outbox {
   }
 
   /**
-   * Stores a command and waits for its first attempt. If that attempt is rejected, the item is
-   * dropped and the `DomainError` thrown, since the caller's form still holds the input.
+   * Stores a command and, while online, waits for its first attempt. If that is rejected, the item
+   * is dropped and the `DomainError` thrown, since the caller's form still holds the input.
    */
   async submitCommand<Name extends CommandName>(
     draft: CommandDraft<Name>,
@@ -57,8 +65,9 @@ export class Outbox {
     this.flush();
 
     const attempt = this.attempts.get(orderingKey);
-    if (attempt?.id !== baseFields.id) return { status: "queued" };
-    const outcome = await attempt.outcome;
+    if (attempt?.id !== baseFields.id) return QUEUED;
+    const { connectivity } = this.services;
+    const outcome = await connectivity.awaitResponse(attempt.outcome).catch(() => QUEUED);
     if (outcome.status !== "rejected") return outcome as SubmitOutcome<CommandResult<Name>>;
     await this.discardItem(attempt.id);
     throw outcome.error;
@@ -66,7 +75,7 @@ export class Outbox {
 
   async retryItem(id: string): Promise<void> {
     const item = this.store.findItem(id);
-    if (item) await this.store.updateItem({ ...item, rejection: null });
+    if (item) await this.store.updateItem(resetItem(item));
     this.flush();
   }
 
@@ -119,12 +128,14 @@ export class Outbox {
   private async removeItem(item: OutboxItem, options: { wasSent: boolean }): Promise<void> {
     await this.store.removeItem(item, options);
     if (item.kind === "command" && item.photos.length > 0) {
-      await this.services.adapters.fileStorage.deleteDirectory(this.getPhotoDirectory(item.id));
+      const { adapters, reportError } = this.services;
+      const directory = this.getPhotoDirectory(item.id);
+      await adapters.fileStorage.deleteDirectory(directory).catch(reportError);
     }
   }
 
   private async runAttempt(item: OutboxItem): Promise<AttemptOutcome> {
-    const outcome = await this.deliverItem(item).catch(() => ({ status: "queued" }) as const);
+    const outcome = await this.deliverItem(item).catch(() => QUEUED);
     this.attempts.delete(item.orderingKey);
     if (outcome.status === "queued") {
       this.scheduleRetry();
