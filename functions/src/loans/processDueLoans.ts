@@ -1,3 +1,5 @@
+import { max } from "date-fns/max";
+
 import type { Loan } from "@domain/loans/loan";
 import { listDueReminders } from "@domain/loans/reminders";
 import { applyDeadline } from "@domain/loans/stateMachine";
@@ -15,7 +17,9 @@ async function processDueLoan(context: TransactionContext, storedLoan: Loan): Pr
       await createLoanNotice(context, loan, recipientId, { category: "reminders", title, body });
     }
   }
-  await saveLoanChange(context, storedLoan, { ...loan, remindedAt: context.now });
+  // A concurrent run with an earlier clock must not move `remindedAt` back.
+  const remindedAt = max([context.now, loan.remindedAt ?? context.now]);
+  await saveLoanChange(context, storedLoan, { ...loan, remindedAt });
 }
 
 /** Stores expiries and sends reminders. It reads only the loans that have something due. */

@@ -139,7 +139,7 @@ describe("a pickup", () => {
     });
   });
 
-  test("and the return leave a paused tool paused", async () => {
+  test("followed by a return leaves a paused tool paused", async () => {
     await server.runCommand(loan.lender, "setToolPaused", { toolId: loan.tool.id, paused: true });
 
     await completeHandoff(server, loan, "pickup");
@@ -148,7 +148,7 @@ describe("a pickup", () => {
     expect((await readTool(loan)).status).toBe("paused");
   });
 
-  test("and the return work after the tool is deleted", async () => {
+  test("followed by a return works after the tool is deleted", async () => {
     await server.runCommand(loan.lender, "deleteTool", { toolId: loan.tool.id });
 
     await completeHandoff(server, loan, "pickup");
