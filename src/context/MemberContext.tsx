@@ -1,11 +1,13 @@
-import { createContext, use, useMemo, type PropsWithChildren } from "react";
+import { createContext, use, useEffect, useMemo, type PropsWithChildren } from "react";
 
 import type { Account } from "@domain/members/account";
 import type { Member } from "@domain/members/member";
 
 import { createAccountQuery, createOwnMemberQuery } from "@/services/core/currentMember";
+import { signOutIfRevoked } from "@/services/core/session";
 import type { QueryResult } from "@/types/data";
 
+import { useServices } from "./ServicesContext";
 import { SessionContext } from "./SessionContext";
 import { useLiveQuery } from "./useLiveQuery";
 
@@ -21,12 +23,18 @@ export type AuthState =
 export const MemberContext = createContext<AuthState>({ status: "signedOut" });
 
 export function MemberProvider({ children }: PropsWithChildren) {
+  const services = useServices();
   const session = use(SessionContext);
   const memberQuery = useLiveQuery(session ? createOwnMemberQuery(session.uid) : null);
   const accountQuery = useLiveQuery(session ? createAccountQuery(session.uid) : null);
   const { data: member } = memberQuery;
   const { data: account } = accountQuery;
   const { status, refresh } = member ? accountQuery : memberQuery;
+
+  const signInsValidFrom = member?.signInsValidFrom;
+  useEffect(() => {
+    if (signInsValidFrom) signOutIfRevoked(services, signInsValidFrom).catch(services.reportError);
+  }, [services, signInsValidFrom]);
 
   const authState = useMemo((): AuthState => {
     if (session === null) return { status: "signedOut" };

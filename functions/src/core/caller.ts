@@ -23,6 +23,13 @@ export function requireCaller(caller: Caller | null): Caller {
   return caller;
 }
 
+/** An ID token outlives a password reset by up to an hour. */
+export function requireValidSignIn(caller: Caller, member: Member | null): void {
+  if (member?.signInsValidFrom && caller.signedInAt < member.signInsValidFrom) {
+    throw new DomainError("unauthenticated", "Your password was changed. Sign in again.");
+  }
+}
+
 /** An ID token outlives suspension and deletion, so every request checks the member's status. */
 export function requireActiveMember(member: Member | null): Member {
   if (!member) throw new DomainError("permission-denied", "Finish signing up to continue.");
@@ -33,7 +40,13 @@ export function requireActiveMember(member: Member | null): Member {
 }
 
 /** For functions other than `api`, which reads the member inside its transaction. */
-export async function readActiveMember(server: Server, caller: Caller | null): Promise<Member> {
-  const snapshot = await server.db.doc(getMemberPath(requireCaller(caller).uid)).get();
-  return requireActiveMember(snapshot.exists ? parseDocument(snapshot, memberSchema) : null);
+export async function readActiveMember(
+  server: Server,
+  optionalCaller: Caller | null,
+): Promise<Member> {
+  const caller = requireCaller(optionalCaller);
+  const snapshot = await server.db.doc(getMemberPath(caller.uid)).get();
+  const member = snapshot.exists ? parseDocument(snapshot, memberSchema) : null;
+  requireValidSignIn(caller, member);
+  return requireActiveMember(member);
 }

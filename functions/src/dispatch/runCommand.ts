@@ -9,7 +9,12 @@ import { idSchema } from "@domain/common/schemas";
 import { LIMITS } from "@domain/limits";
 import { memberSchema } from "@domain/members/member";
 
-import { requireActiveMember, requireCaller, type Caller } from "../core/caller";
+import {
+  requireActiveMember,
+  requireCaller,
+  requireValidSignIn,
+  type Caller,
+} from "../core/caller";
 import type { Server } from "../core/server";
 import type { SignedInContext } from "../core/serverModule";
 import { runTransaction } from "../core/transaction";
@@ -48,6 +53,7 @@ export async function runCommand(
       transaction.get(memberPath, memberSchema),
       transaction.get(receiptPath, receiptSchema),
     ]);
+    requireValidSignIn(caller, member);
     if (definition.access !== "signedIn") requireActiveMember(member);
     if (receipt?.command === command) return receipt.result;
     if (receipt) throw new DomainError("already-exists", "That id was used for another action.");

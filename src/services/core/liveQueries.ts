@@ -1,10 +1,16 @@
 import type { QueryClient } from "@tanstack/react-query";
+import { z } from "zod";
 
 import type { Unsubscribe } from "@/types/adapters";
 
 import type { DataQuery } from "./dataQuery";
 import type { OfflineCache } from "./offlineCache";
 import type { Services } from "./services";
+
+const RETRY_DELAY_MS = 2000;
+
+/** A Firestore request that got no response. */
+const transientErrorSchema = z.object({ code: z.enum(["unavailable", "deadline-exceeded"]) });
 
 export interface QueryState<T> {
   data?: T;
@@ -102,8 +108,12 @@ export class LiveQueries {
       onError: async (error) => {
         const subscription = this.subscriptions.get(query.key);
         if (subscription) subscription.hasFailed = true;
-        if (await connectivity.check()) reportError(error);
+        const isOnline = await connectivity.check();
         if (isActive) this.updateState(query, { isSynced: false, hasFailed: true });
+        // When offline, `restartFailed` follows the reconnection.
+        if (!isOnline) return;
+        if (!transientErrorSchema.safeParse(error).success) return reportError(error);
+        setTimeout(() => isActive && this.restart(query.key), RETRY_DELAY_MS);
       },
     });
 

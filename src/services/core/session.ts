@@ -72,6 +72,14 @@ export function subscribeToUid(
   });
 }
 
+/** Signs out if this sign-in precedes a password reset. Drafts and unsent items stay. */
+export async function signOutIfRevoked({ firebase: { auth } }: Services, signInsValidFrom: Date) {
+  await auth.authStateReady();
+  // This fails only for an expired token, and Auth itself signs out if its refresh is refused.
+  const token = await auth.currentUser?.getIdTokenResult().catch(() => undefined);
+  if (token && new Date(token.authTime) < signInsValidFrom) await signOut(auth);
+}
+
 /** Signs out, and deletes the member's cache, drafts, unsent items and files from this phone. */
 export async function endSession({ adapters, firebase, reportError }: Services, session: Session) {
   session.outbox.close();

@@ -42,9 +42,9 @@ function emitData(data, { isFromServer = true } = {}) {
   for (const observer of observers) observer.onData(data, isFromServer);
 }
 
-function emitError() {
+function emitError(code = "internal") {
   const [observer] = observers;
-  return observer.onError(new Error("The listener failed."));
+  return observer.onError(Object.assign(new Error("The listener failed."), { code }));
 }
 
 test("the empty snapshot of an offline start replaces neither the screen nor the cache", async () => {
@@ -124,6 +124,16 @@ test("a listener's failure while online is reported", async () => {
   liveQueries.retain(query);
   await emitError();
   expect(services.reportError).toHaveBeenCalledTimes(1);
+});
+
+test("a request lost in an outage that the probe missed is retried, not reported", async () => {
+  liveQueries.retain(query);
+  await emitError("unavailable");
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(liveQueries.getState(query).hasFailed).toBe(false);
+  expect(services.reportError).not.toHaveBeenCalled();
 });
 
 test("the failure of a released listener does not mark its successor", async () => {
