@@ -1,8 +1,11 @@
-import { TZDate } from "@date-fns/tz";
+import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { z } from "zod";
+
+// Not @date-fns/tz, which needs a `timeZoneName` option that Hermes lacks.
+export { formatInTimeZone };
 
 /** A calendar date as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export const localDateSchema = z.iso.date("Choose a date.");
@@ -14,19 +17,9 @@ export type DateRange = z.infer<typeof dateRangeSchema>;
 
 const LOCAL_DATE_PATTERN = "yyyy-MM-dd";
 
-function createZonedDate(date: LocalDate, timeZone: string, hour = 0, minute = 0): TZDate {
-  const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
-  return new TZDate(year, month - 1, day, hour, minute, timeZone);
-}
-
 /** `date` at noon in the runtime's own time zone, for calendar arithmetic and formatting. */
 function createCalendarDate(date: LocalDate): Date {
   return new Date(`${date}T12:00:00`);
-}
-
-/** Formats `instant` as a clock in `timeZone` shows it, with a date-fns `pattern`. */
-export function formatInTimeZone(instant: Date, timeZone: string, pattern: string): string {
-  return format(new TZDate(instant, timeZone), pattern);
 }
 
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
@@ -35,7 +28,8 @@ export function getLocalDate(instant: Date, timeZone: string): LocalDate {
 
 /** The instant at which a clock in `timeZone` shows `hour`:`minute` on `date`. */
 export function getInstant(date: LocalDate, timeZone: string, hour = 0, minute = 0): Date {
-  return new Date(createZonedDate(date, timeZone, hour, minute).getTime());
+  const time = [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
+  return fromZonedTime(`${date}T${time}`, timeZone);
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {

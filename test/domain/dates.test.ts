@@ -20,6 +20,13 @@ test.each([
   expect(getInstant(date, LOS_ANGELES).toISOString()).toBe(expectedInstant);
 });
 
+test.each([
+  ["2030-03-10", "2030-03-10T14:30:00.000Z"],
+  ["2030-11-03", "2030-11-03T15:30:00.000Z"],
+])("getInstant uses the new offset on the morning of %s", (date, expectedInstant) => {
+  expect(getInstant(date, LOS_ANGELES, 7, 30).toISOString()).toBe(expectedInstant);
+});
+
 test("addLocalDays crosses a leap day", () => {
   expect(addLocalDays("2032-02-28", 2)).toBe("2032-03-01");
 });
