@@ -136,8 +136,16 @@ service cloud.firestore {
           && acceptsMessagesFrom(participantIds[1], participantIds[0]);
       }
 
+      // A flood limit. The message trigger maintains the count, so a burst can overshoot it.
+      function isBelowUnreadLimit(conversation) {
+        let recipientId = conversation.participantIds.removeAll([request.auth.uid])[0];
+        return conversation.get(['unreadCounts', recipientId], 0) < 200;
+      }
+
       function isValidMessage(data) {
         return hasExactFields(data, ['senderId', 'text', 'sentAt'])
+          // The id becomes the push's collapse id, which APNs limits to 64 bytes.
+          && messageId.matches('[A-Za-z0-9_-]{1,64}')
           && isCaller(data.senderId)
           && isText(data.text, 1000)
           && data.sentAt == request.time;
@@ -146,7 +154,8 @@ service cloud.firestore {
       allow read: if canReadMessages();
       allow create: if canReadMessages()
         && isValidMessage(request.resource.data)
-        && isContactAllowed(getConversation().participantIds);
+        && isContactAllowed(getConversation().participantIds)
+        && isBelowUnreadLimit(getConversation());
     }
 
     match /reviews/{reviewId} {

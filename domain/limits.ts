@@ -60,6 +60,7 @@ export const LIMITS = {
   reviewMaxLength: 500,
 
   messageMaxLength: 1000,
+  unreadMessageMaxCount: 200,
 
   sosTitleMaxLength: 80,
   sosDetailsMaxLength: 500,

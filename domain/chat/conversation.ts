@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { createLink } from "../common/links";
 import { idSchema, timestampSchema } from "../common/schemas";
+import { LIMITS } from "../limits";
 
 /** Identifies a conversation. */
 export const conversationRefSchema = z.object({
@@ -62,4 +63,18 @@ export function adjustUnreadCount(
     [uid]: getUnreadCount(conversation, uid) + delta,
   };
   return { unreadCounts, unreadBy: conversation.participantIds.filter((id) => unreadCounts[id]) };
+}
+
+/** The user-facing reason why the rules denied a message. It does not reveal a block. */
+export function getMessageRejection(
+  conversation: Conversation | undefined,
+  senderId: string,
+): string {
+  const maxCount = LIMITS.unreadMessageMaxCount;
+  const unreadCount = conversation
+    ? getUnreadCount(conversation, getOtherParticipantId(conversation, senderId))
+    : 0;
+  return unreadCount >= maxCount
+    ? `This neighbor hasn't read your last ${maxCount} messages. You can write again once they do.`
+    : "This neighbor can't receive your messages.";
 }

@@ -93,6 +93,24 @@ describe("a new message", () => {
     await seedDocuments(documents);
     await expectDenied(createMessage);
   });
+
+  test("is denied with an id over 64 characters", () =>
+    expectDenied((db) => setDoc(doc(db, "loans/conversation/messages", "a".repeat(65)), MESSAGE)));
+
+  function seedUnreadCounts(unreadCounts) {
+    return seedDocuments({ "loans/conversation": { participantIds: PARTICIPANTS, unreadCounts } });
+  }
+
+  test("is denied when the recipient's unread count is at the limit", async () => {
+    await seedUnreadCounts({ owner: 0, partner: LIMITS.unreadMessageMaxCount });
+    await expectDenied(createMessage);
+  });
+
+  test("is allowed when only the sender's unread count is at the limit", async () => {
+    const maxCount = LIMITS.unreadMessageMaxCount;
+    await seedUnreadCounts({ owner: maxCount, partner: maxCount - 1 });
+    await expectAllowedOnlyFor(["owner"], createMessage);
+  });
 });
 
 test("messages cannot be reached by a collection group query", () =>
