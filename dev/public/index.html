@@ -22,6 +22,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Tailwind's browser reset would override the `placeholderTextColor` prop. */
+      ::placeholder {
+        color: var(--placeholderTextColor) !important;
+      }
     </style>
   </head>
   <body>

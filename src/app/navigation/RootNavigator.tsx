@@ -1,4 +1,4 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useAuthState } from "@/hooks/useCurrentMember";
@@ -12,10 +12,10 @@ import { neighborScreens } from "../neighbors/routes";
 import { OutboxScreen } from "../system/outbox";
 import { StartupScreen } from "../system/startup";
 import { toolScreens } from "../tools/routes";
-import { linking } from "./linking";
 import { MainTabs } from "./MainTabs";
-import { Stack } from "./stack";
+import { Stack, type RootRoutes } from "./stack";
 import { StackHeader } from "./StackHeader";
+import { useDeferredLinking } from "./useDeferredLinking";
 import { useNavigationTheme } from "./useNavigationTheme";
 
 const memberScreens = (
@@ -34,6 +34,8 @@ const memberScreens = (
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const authState = useAuthState();
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const linking = useDeferredLinking(navigationRef, authState.status === "active");
 
   // While a profile loads after sign-in, the form stays mounted and keeps what was typed.
   const [status, setStatus] = useState(authState.status);
@@ -48,7 +50,7 @@ export function RootNavigator() {
   if (status === "loading") return null;
 
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
       <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
         {status === "active" ? memberScreens : authScreensByStatus[status]}
         <Stack.Group navigationKey={status}>{legalScreens}</Stack.Group>

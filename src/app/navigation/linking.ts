@@ -8,7 +8,7 @@ import type { RootRoutes } from "./stack";
 /** Link parameters become document ids, so a link may hold only id characters and slashes. */
 const VALID_PATH = /^[\w/-]*$/;
 
-export const linking: LinkingOptions<RootRoutes> = {
+export const linking = {
   prefixes: [createURL("/"), `${APP_SCHEME}://`],
   config: {
     initialRouteName: "Tabs",
@@ -33,4 +33,4 @@ export const linking: LinkingOptions<RootRoutes> = {
     const [path = ""] = url.split(/[?#]/);
     return VALID_PATH.test(path) ? getStateFromPath(path, options) : undefined;
   },
-};
+} satisfies LinkingOptions<RootRoutes>;

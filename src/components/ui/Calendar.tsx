@@ -39,7 +39,8 @@ export function Calendar({
   }
 
   return (
-    <View className="gap-0.5">
+    // The negative margin keeps each day 44 points wide on a 320-point screen.
+    <View className="-mx-2.5 gap-0.5">
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-back"
