@@ -8,6 +8,7 @@ const SERVER_ONLY_PATHS = [
   "jobs/item",
   "passwordResets/item",
   "photos/item",
+  "pushRetries/item",
   "pushTokens/item",
   "quotas/sos_owner",
   "sosRequests/sos/delivery/recipients",

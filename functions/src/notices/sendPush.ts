@@ -1,26 +1,29 @@
-import * as logger from "firebase-functions/logger";
+import { addHours } from "date-fns/addHours";
 
 import { getPreferencesPath } from "@domain/common/paths";
 import { truncateText } from "@domain/common/text";
 import { LIMITS } from "@domain/limits";
 import { preferencesSchema } from "@domain/members/preferences";
 import type { Notice } from "@domain/notices/notice";
-import { pushTokenSchema } from "@domain/notices/pushToken";
 
-import { parseDocument } from "../core/documents";
 import type { Server } from "../core/server";
+import { schedulePushRetry } from "./pushRetries";
 import { queryPushTokens } from "./pushTokens";
+import { sendToDevice } from "./sendToDevice";
 
 /** In code points of up to 4 bytes each. FCM and APNs both reject a payload over 4,096 bytes. */
 const TITLE_MAX_LENGTH = 140;
 const BODY_MAX_LENGTH = 400;
+/** By default, the services would deliver a push to an offline device weeks later. */
+const PUSH_TTL_HOURS = 24;
 
-/** Sends to each device of `recipientId` unless the category is muted. Failures are only logged. */
+/** Sends to each device of `recipientId` unless the category is muted. */
 export async function sendPush(
-  { db, adapters }: Server,
+  server: Server,
   recipientId: string,
-  notice: Pick<Notice, "id" | "category" | "title" | "body" | "link">,
+  notice: Pick<Notice, "id" | "category" | "title" | "body" | "link" | "sos">,
 ): Promise<void> {
+  const { db } = server;
   const [preferences, pushTokens] = await Promise.all([
     db.doc(getPreferencesPath(recipientId)).get(),
     queryPushTokens(db, recipientId).limit(LIMITS.pushTokenMaxCount).get(),
@@ -28,21 +31,17 @@ export async function sendPush(
   const { mutedCategories } = preferencesSchema.parse(preferences.data() ?? {});
   if (mutedCategories.includes(notice.category)) return;
 
+  const content = {
+    title: truncateText(notice.title, TITLE_MAX_LENGTH),
+    body: truncateText(notice.body, BODY_MAX_LENGTH),
+    data: { link: notice.link, noticeId: notice.id, recipientId },
+    expiresAt: notice.sos?.expiresAt ?? addHours(server.getNow(), PUSH_TTL_HOURS),
+  };
   await Promise.all(
     pushTokens.docs.map(async (snapshot) => {
-      try {
-        const result = await adapters.pushSender.send({
-          ...parseDocument(snapshot, pushTokenSchema),
-          title: truncateText(notice.title, TITLE_MAX_LENGTH),
-          body: truncateText(notice.body, BODY_MAX_LENGTH),
-          data: { link: notice.link, noticeId: notice.id, recipientId },
-        });
-        if (result === "invalidToken") {
-          // The precondition keeps a token that was registered again during the send.
-          await snapshot.ref.delete({ lastUpdateTime: snapshot.updateTime });
-        }
-      } catch (error) {
-        logger.error(`Push ${notice.id} to ${snapshot.ref.path} failed.`, error);
+      const result = await sendToDevice(server, snapshot, content);
+      if (result === "unavailable") {
+        await schedulePushRetry(server, { tokenPath: snapshot.ref.path, content });
       }
     }),
   );

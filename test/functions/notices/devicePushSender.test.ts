@@ -15,7 +15,14 @@ import { createDevicePushSender } from "@functions/adapters/devicePushSender";
 jest.mock("undici", () => ({ ...jest.requireActual("undici"), Pool: jest.fn() }));
 
 const DATA = { link: "/loans/1", noticeId: "notice-1", recipientId: "ana" };
-const PUSH = { token: "abc123", title: "Approved", body: 'Ben said "yes" <b>', data: DATA };
+const NOW = 1_900_000_000_000;
+const PUSH = {
+  token: "abc123",
+  title: "Approved",
+  body: 'Ben said "yes" <b>',
+  data: DATA,
+  expiresAt: new Date(NOW + 3_600_000),
+};
 const { privateKey, publicKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
 
 const sender = createDevicePushSender({
@@ -28,14 +35,20 @@ const sender = createDevicePushSender({
 
 let reply, lastRequest;
 
+beforeAll(() => jest.spyOn(Date, "now").mockReturnValue(NOW));
+afterAll(() => jest.restoreAllMocks());
+
 async function handleRequest(request, response) {
   lastRequest = {
     url: request.url,
     headers: request.headers,
     body: JSON.parse(await text(request)),
   };
-  response.writeHead(reply.status, { "content-type": "application/json" });
-  response.end(reply.body && JSON.stringify(reply.body));
+  const { status, body, isConnectionDropped, nextReply = reply } = reply;
+  reply = nextReply;
+  if (isConnectionDropped) return request.stream.session.destroy();
+  response.writeHead(status, { "content-type": "application/json" });
+  response.end(body && JSON.stringify(body));
 }
 
 async function listenOnLoopback(server) {
@@ -60,9 +73,9 @@ describe("FCM", () => {
     server.close();
   });
 
-  function createErrorReply(code, status, errorCode) {
+  function createErrorReply(code, status, errorCode, message = errorCode) {
     const details = [{ "@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError", errorCode }];
-    return { status: code, body: { error: { code, message: errorCode, status, details } } };
+    return { status: code, body: { error: { code, message, status, details } } };
   }
 
   it("posts a high-priority notification with flat data", async () => {
@@ -74,7 +87,11 @@ describe("FCM", () => {
       token: "abc123",
       notification: { title: PUSH.title, body: PUSH.body },
       data: DATA,
-      android: { priority: "high", notification: { channel_id: "default", tag: "notice-1" } },
+      android: {
+        priority: "high",
+        ttl: "3600s",
+        notification: { channel_id: "default", tag: "notice-1" },
+      },
     });
   });
 
@@ -84,11 +101,32 @@ describe("FCM", () => {
     expect(await sendPush()).toBe("invalidToken");
   });
 
+  it("reports a malformed token as invalid", async () => {
+    const message = "The registration token is not a valid FCM registration token";
+    reply = createErrorReply(400, "INVALID_ARGUMENT", "INVALID_ARGUMENT", message);
+
+    expect(await sendPush()).toBe("invalidToken");
+  });
+
+  it.each([
+    ["QUOTA_EXCEEDED", 429, "RESOURCE_EXHAUSTED"],
+    ["INTERNAL", 500, "INTERNAL"],
+  ])("reports the service as unavailable on %s", async (errorCode, code, status) => {
+    reply = createErrorReply(code, status, errorCode);
+
+    expect(await sendPush()).toBe("unavailable");
+  });
+
+  it("retries at once on UNAVAILABLE", async () => {
+    const nextReply = { status: 200, body: { name: "projects/demo-push/messages/0:1" } };
+    reply = { ...createErrorReply(503, "UNAVAILABLE", "UNAVAILABLE"), nextReply };
+
+    expect(await sendPush()).toBe("sent");
+  });
+
   it.each([
     ["INVALID_ARGUMENT", 400, "INVALID_ARGUMENT"],
     ["SENDER_ID_MISMATCH", 403, "PERMISSION_DENIED"],
-    ["QUOTA_EXCEEDED", 429, "RESOURCE_EXHAUSTED"],
-    ["INTERNAL", 500, "INTERNAL"],
   ])("rejects on %s", async (errorCode, code, status) => {
     reply = createErrorReply(code, status, errorCode);
 
@@ -118,7 +156,12 @@ describe("APNs", () => {
     expect(await sendPush()).toBe("sent");
     expect(lastRequest).toMatchObject({
       url: "/3/device/abc123",
-      headers: { "apns-push-type": "alert", "apns-topic": "com.overfence.app" },
+      headers: {
+        "apns-push-type": "alert",
+        "apns-topic": "com.overfence.app",
+        "apns-collapse-id": "notice-1",
+        "apns-expiration": "1900003600",
+      },
     });
     expect(lastRequest.body).toEqual({
       aps: {
@@ -169,10 +212,29 @@ describe("APNs", () => {
   });
 
   it.each([
+    ["TooManyRequests", 429],
+    ["InternalServerError", 500],
+    ["ServiceUnavailable", 503],
+  ])("reports the service as unavailable on %s", async (reason, status) => {
+    reply = { status, body: { reason } };
+
+    expect(await sendPush()).toBe("unavailable");
+  });
+
+  it.each([
+    ["ExpiredProviderToken", { status: 403, body: { reason: "ExpiredProviderToken" } }],
+    ["IdleTimeout", { status: 400, body: { reason: "IdleTimeout" } }],
+    ["a dropped connection", { isConnectionDropped: true }],
+  ])("retries at once after %s", async (_description, firstReply) => {
+    reply = { ...firstReply, nextReply: { status: 200 } };
+
+    expect(await sendPush()).toBe("sent");
+  });
+
+  it.each([
     ["DeviceTokenNotForTopic", 400],
     ["InvalidProviderToken", 403],
-    ["TooManyRequests", 429],
-    ["ServiceUnavailable", 503],
+    ["PayloadTooLarge", 413],
   ])("rejects on %s", async (reason, status) => {
     reply = { status, body: { reason } };
 

@@ -1,3 +1,4 @@
+import { addHours } from "date-fns/addHours";
 import { range } from "es-toolkit";
 import * as logger from "firebase-functions/logger";
 
@@ -8,6 +9,7 @@ import { deletePushTokens } from "@functions/notices/pushTokens";
 import { createMember } from "../../support/members";
 import { readPushTokens, writeNotice } from "../../support/notices";
 import { createTestServer } from "../../support/server";
+import { sendSos } from "../../support/sos";
 
 jest.mock("firebase-functions/logger");
 
@@ -84,7 +86,19 @@ describe("pushNotice", () => {
       title: "Approved",
       body: "Ben said yes.",
       data: { link: "/loans/1", noticeId: params.noticeId, recipientId: ana.uid },
+      expiresAt: addHours(server.getNow(), 24),
     });
+  });
+
+  it("expires an SOS push with its SOS", async () => {
+    const { sosId } = await sendSos(server, await createMember(server), { hours: 2 });
+    await server.runJobs();
+
+    await pushNotice(server, { uid: ana.uid, noticeId: `sos_${sosId}` });
+
+    expect(pushSender.send.mock.calls).toMatchObject([
+      [{ expiresAt: addHours(server.getNow(), 2) }],
+    ]);
   });
 
   it("pushes once per device when the trigger repeats", async () => {
@@ -142,11 +156,49 @@ describe("pushNotice", () => {
   });
 
   it("logs a failed send and keeps the token", async () => {
-    pushSender.send.mockRejectedValue(new Error("Service unavailable"));
+    pushSender.send.mockRejectedValue(new Error("InvalidProviderToken"));
 
     await pushNotice(server, await writeNotice(server, ana));
 
     expect(logger.error).toHaveBeenCalledTimes(1);
     expect(await readPushTokens(server, ana)).toEqual(["phone"]);
+  });
+});
+
+describe("a push that found the service unavailable", () => {
+  beforeEach(async () => {
+    pushSender.send.mockResolvedValue("unavailable");
+    await pushNotice(server, await writeNotice(server, ana));
+  });
+
+  function runScheduleAfter(duration) {
+    server.advanceTime(duration);
+    return server.runScheduledTasks();
+  }
+
+  it("is retried once", async () => {
+    const [firstCall] = pushSender.send.mock.calls;
+
+    await runScheduleAfter({ minutes: 15 });
+    await runScheduleAfter({ minutes: 15 });
+
+    expect(pushSender.send.mock.calls).toEqual([firstCall, firstCall]);
+  });
+
+  it.each([
+    ["within 15 minutes", { minutes: 14 }],
+    ["after its expiry", { hours: 24 }],
+  ])("is not retried %s", async (_description, duration) => {
+    await runScheduleAfter(duration);
+
+    expect(pushSender.send).toHaveBeenCalledTimes(1);
+  });
+
+  it("is not retried after another member signed in on the device", async () => {
+    await registerToken(await createMember(server), "phone");
+
+    await runScheduleAfter({ minutes: 15 });
+
+    expect(pushSender.send).toHaveBeenCalledTimes(1);
   });
 });
