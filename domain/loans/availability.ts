@@ -29,6 +29,12 @@ export function getEffectiveBookings(calendar: ToolCalendar, now: Date): Booking
     );
 }
 
+/** Whether an active loan is keeping the tool past its end date. */
+export function isToolOverdue({ bookings, timeZone }: ToolCalendar, now: Date): boolean {
+  const today = getLocalDate(now, timeZone);
+  return bookings.some(({ isActive, endDate }) => isActive && endDate < today);
+}
+
 export function omitBooking(calendar: ToolCalendar, loanId: string): ToolCalendar {
   return {
     ...calendar,

@@ -4,7 +4,11 @@ const MEDIA_URL_PATTERN = /^https?:\/\/[^?#]+\?id=([0-9a-f]{64})$/;
 export const PHOTO_SIZES = ["full", "thumbnail"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-/** `mediaUrl` is the public address of the `media` function. */
+/** The public address of the `media` function. `functionsUrl` may end with a slash. */
+export function getMediaUrl(functionsUrl: string): string {
+  return `${functionsUrl.replace(/\/$/, "")}/media`;
+}
+
 export function createPhotoUrl(mediaUrl: string, photoId: string): string {
   return `${mediaUrl}?id=${photoId}`;
 }

@@ -2,6 +2,8 @@ import path from "node:path";
 
 import { setGlobalOptions } from "firebase-functions/options";
 
+import { getMediaUrl } from "@domain/photos/urls";
+
 import { createDevicePushSender } from "./adapters/devicePushSender";
 import { createSmtpMailSender } from "./adapters/smtpMailSender";
 import type { AdapterFactory } from "./core/server";
@@ -14,7 +16,7 @@ setGlobalOptions({ region: "us-central1", secrets: Object.values(SECRETS) });
 
 const createAdapters: AdapterFactory = (db) => ({
   fileStore: createFirestoreFileStore(db),
-  mediaUrl: `${SETTINGS.functionsUrl.value()}/media`,
+  mediaUrl: getMediaUrl(SETTINGS.functionsUrl.value()),
   isExternalPhotoAllowed: () => false,
   photoClassifier: createPhotoClassifier(path.join(__dirname, DEPLOYED_MODEL_FILE_NAME)),
   mailSender: createSmtpMailSender({

@@ -1,6 +1,7 @@
 import { initializeApp } from "firebase-admin/app";
 import { z } from "zod";
 
+import { getMediaUrl } from "@domain/photos/urls";
 import { createServer, type Server } from "@functions/core/server";
 import { createFirestoreFileStore } from "@functions/media/fileStore";
 
@@ -20,7 +21,7 @@ function createOperatorServer(): Server {
   const { GCLOUD_PROJECT, FUNCTIONS_URL } = parseVariables(variablesSchema, process.env);
   return createServer(initializeApp({ projectId: GCLOUD_PROJECT }), (db) => ({
     fileStore: createFirestoreFileStore(db),
-    mediaUrl: `${FUNCTIONS_URL}/media`,
+    mediaUrl: getMediaUrl(FUNCTIONS_URL),
     isExternalPhotoAllowed: () => false,
     photoClassifier: { classify: rejectAdapterCall },
     mailSender: { send: rejectAdapterCall },

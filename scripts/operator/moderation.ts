@@ -8,12 +8,12 @@ import { toolSchema } from "@domain/tools/tool";
 import { enqueueJob } from "@functions/core/jobs";
 import type { Server } from "@functions/core/server";
 import { runTransaction, type TransactionContext } from "@functions/core/transaction";
-import { syncMemberCopiesJob } from "@functions/members/syncMemberCopies";
 import { createNotice } from "@functions/notices/createNotice";
 import { syncSuspensionJob } from "@functions/safety/syncSuspension";
 import { endSos } from "@functions/sos/endSos";
 import { findOpenSos } from "@functions/sos/queries";
 import { deleteTool } from "@functions/tools/deleteTool";
+import { syncRatingCopiesJob } from "@functions/tools/memberLifecycle";
 
 import { quoteText } from "./reports";
 
@@ -27,13 +27,12 @@ function requireMember(context: TransactionContext, uid: string): Promise<Member
   return requireDocument(context, getMemberPath(uid), memberSchema);
 }
 
-function createRemovalNotice(context: TransactionContext, author: Member, subject: string): void {
-  if (author.status !== "active") return;
-  createNotice(context, author.id, {
+function createRemovalNotice(context: TransactionContext, authorId: string, subject: string) {
+  return createNotice(context, authorId, {
     category: "community",
     title: `We removed your ${subject}`,
     body: "It didn't follow the Overfence terms. Contact support if you think we got it wrong.",
-    link: createLink("member", author.id),
+    link: createLink("member", authorId),
   });
 }
 
@@ -44,7 +43,7 @@ export function removeTool(server: Server, toolId: string): Promise<string> {
     const owner = await requireMember(context, tool.ownerId);
     const caller = { uid: owner.id, email: "", signedInAt: context.now };
     await deleteTool({ ...context, caller, member: owner }, { toolId });
-    createRemovalNotice(context, owner, `listing for ${tool.name}`);
+    await createRemovalNotice(context, owner.id, `listing for ${tool.name}`);
     return `Removed tool ${toolId} ${quoteText(tool.name)}.`;
   });
 }
@@ -53,15 +52,12 @@ export function removeReview(server: Server, reviewId: string): Promise<string> 
   return runTransaction(server, async (context) => {
     const reviewPath = `reviews/${reviewId}`;
     const review = await requireDocument(context, reviewPath, reviewSchema);
-    const [author, subject] = await Promise.all([
-      requireMember(context, review.authorId),
-      requireMember(context, review.subjectId),
-    ]);
+    const subject = await requireMember(context, review.subjectId);
     const rating = recalculateRating(subject, review.stars, -1);
     context.transaction.delete(reviewPath);
     context.transaction.update(getMemberPath(subject.id), rating);
-    enqueueJob(context, syncMemberCopiesJob, { uid: subject.id });
-    createRemovalNotice(context, author, `review of ${subject.displayName}`);
+    enqueueJob(context, syncRatingCopiesJob, { uid: subject.id });
+    await createRemovalNotice(context, review.authorId, `review of ${subject.displayName}`);
     return `Removed review ${reviewId} and recalculated the rating of user ${subject.id}.`;
   });
 }

@@ -1,5 +1,5 @@
 import { createLoanPhotoPath, createToolPhotoPath, parseUploadPath } from "@domain/photos/paths";
-import { createPhotoUrl, getThumbnailUrl, parsePhotoId } from "@domain/photos/urls";
+import { createPhotoUrl, getMediaUrl, getThumbnailUrl, parsePhotoId } from "@domain/photos/urls";
 
 const MEDIA_URL = "https://functions.example/media";
 const PHOTO_ID = "ab".repeat(32);
@@ -58,3 +58,10 @@ describe("getThumbnailUrl", () => {
     },
   );
 });
+
+test.each(["https://example.com", "https://example.com/"])(
+  "the media URL under %s has one slash",
+  (functionsUrl) => {
+    expect(getMediaUrl(functionsUrl)).toBe("https://example.com/media");
+  },
+);

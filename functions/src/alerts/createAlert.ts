@@ -30,10 +30,9 @@ export async function createAlert(
   content: { title: string; body: string },
 ): Promise<boolean> {
   if (await isContactBlocked(context, recipientId, tool.ownerId)) return false;
-  createNotice(context, recipientId, {
+  return createNotice(context, recipientId, {
     ...content,
     category: "alerts",
     link: createLink("tool", tool.id),
   });
-  return true;
 }

@@ -5,31 +5,21 @@ import { memberSchema } from "@domain/members/member";
 
 import { iteratePages, parseDocument } from "../core/documents";
 import type { Server } from "../core/server";
-import { runTransaction } from "../core/transaction";
+import { syncNameField } from "../members/nameCopies";
 
-function iterateThreadPages({ db }: Server, uid: string) {
-  return iteratePages(db.collection("threads").where("participantIds", "array-contains", uid));
+function createMemberThreadsQuery({ db }: Server, uid: string) {
+  return db.collection("threads").where("participantIds", "array-contains", uid);
 }
 
-export async function syncChatMemberCopies(server: Server, uid: string): Promise<void> {
-  for await (const page of iterateThreadPages(server, uid)) {
-    // Reading the name in the transaction keeps a slower, earlier job from restoring an old one.
-    await runTransaction(server, async ({ transaction }) => {
-      const member = await transaction.get(getMemberPath(uid), memberSchema);
-      if (!member) return;
-      for (const snapshot of page) {
-        const { participantNames } = parseDocument(snapshot, threadSchema);
-        if (participantNames[uid] === member.displayName) continue;
-        transaction.update(snapshot.ref.path, { [`participantNames.${uid}`]: member.displayName });
-      }
-    });
-  }
+export function syncChatMemberCopies(server: Server, uid: string): Promise<void> {
+  const query = createMemberThreadsQuery(server, uid);
+  return syncNameField(server, uid, query, `participantNames.${uid}`);
 }
 
 /** A thread is also the other participant's history, so it is deleted only when both have left. */
 export async function removeChatMemberData(server: Server, uid: string): Promise<void> {
   const { db } = server;
-  for await (const page of iterateThreadPages(server, uid)) {
+  for await (const page of iteratePages(createMemberThreadsQuery(server, uid))) {
     await Promise.all(
       page.map(async (snapshot) => {
         const otherId = getOtherParticipantId(parseDocument(snapshot, threadSchema), uid);

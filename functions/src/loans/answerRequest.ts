@@ -1,7 +1,7 @@
-import { getLocalDate } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
 import { getPickupDirectionsPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
+import { isToolOverdue } from "@domain/loans/availability";
 import { pickupDirectionsSchema } from "@domain/tools/pickupDirections";
 
 import type { CommandHandler } from "../core/serverModule";
@@ -24,10 +24,7 @@ export const approveLoan: CommandHandler<"approveLoan"> = (context, { loanId, re
     }
     await declineOverlappingRequests(context, loan, loan);
 
-    const today = getLocalDate(context.now, loan.timeZone);
-    const isToolDelayed = calendar.bookings.some(
-      ({ isActive, endDate }) => isActive && endDate < today,
-    );
+    const isToolDelayed = isToolOverdue(calendar, context.now);
     return { detail: reason, changes: { pickupDirections: directions?.text ?? "", isToolDelayed } };
   });
 

@@ -85,6 +85,8 @@ export async function syncBooking(
   transaction.update(getToolPath(tool.id), {
     bookings,
     ...getStatusFields(status),
+    // Reinstating a suspended owner must not undo this pause.
+    ...(loan.outcome === "unresolved" && { isPausedBySuspension: false }),
     updatedAt: now,
   });
   if (tool.status === "onLoan" && status === "available") {

@@ -2,36 +2,40 @@ import type { Query } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { isLoanInProgress } from "@domain/loans/handoff";
-import { OPEN_LOAN_STATES } from "@domain/loans/loan";
+import { OPEN_LOAN_STATES, type Loan } from "@domain/loans/loan";
 import { applyAction, applyDeadline } from "@domain/loans/stateMachine";
 
 import type { Job } from "../core/jobs";
 import type { Server } from "../core/server";
+import type { TransactionContext } from "../core/transaction";
+import { isContactBlocked } from "../safety/contact";
 import { createMemberLoansQuery, processLoans } from "./queries";
 import { saveLoanChange } from "./runLoanAction";
 
-/** Cancels the open loans of `query` as `actorId`. A loan in progress is left to be finished. */
-function cancelUnstartedLoans(
-  server: Server,
-  query: Query,
+function createUnstartedLoansQuery(server: Server, uid: string): Query {
+  return createMemberLoansQuery(server, uid).where("state", "in", ["requested", "approved"]);
+}
+
+/** Cancels `storedLoan` as `actorId`. A loan in progress is left to be finished. */
+function cancelUnstartedLoan(
+  context: TransactionContext,
+  storedLoan: Loan,
   actorId: string | null,
   detail = "",
 ): Promise<void> {
-  const unstartedQuery = query.where("state", "in", ["requested", "approved"]);
-  return processLoans(server, unstartedQuery, async (context, storedLoan) => {
-    const loan = applyDeadline(storedLoan, context.now);
-    const isCancellable = OPEN_LOAN_STATES.includes(loan.state) && !isLoanInProgress(loan);
-    const nextLoan = isCancellable
-      ? applyAction(loan, "cancel", actorId, context.now, { detail })
-      : loan;
-    await saveLoanChange(context, storedLoan, nextLoan);
-  });
+  const loan = applyDeadline(storedLoan, context.now);
+  const isCancellable = OPEN_LOAN_STATES.includes(loan.state) && !isLoanInProgress(loan);
+  const nextLoan = isCancellable
+    ? applyAction(loan, "cancel", actorId, context.now, { detail })
+    : loan;
+  return saveLoanChange(context, storedLoan, nextLoan);
 }
 
 /** Cancels the requests and approved loans of a member who was suspended or deleted. */
 export function cancelMemberLoans(server: Server, uid: string): Promise<void> {
-  const query = createMemberLoansQuery(server, uid);
-  return cancelUnstartedLoans(server, query, null, "This neighbor is no longer on Overfence.");
+  return processLoans(server, createUnstartedLoansQuery(server, uid), (context, loan) =>
+    cancelUnstartedLoan(context, loan, null, "This neighbor is no longer on Overfence."),
+  );
 }
 
 /** To the blocked member, each of these reads as an ordinary cancellation. */
@@ -40,8 +44,13 @@ export const cancelBlockedLoansJob: Job<{ blockerId: string; blockedId: string }
   payloadSchema: z.object({ blockerId: z.string(), blockedId: z.string() }),
   async run(server, { blockerId, blockedId }) {
     for (const field of ["lenderId", "borrowerId"]) {
-      const query = createMemberLoansQuery(server, blockerId).where(field, "==", blockedId);
-      await cancelUnstartedLoans(server, query, blockerId);
+      const query = createUnstartedLoansQuery(server, blockerId).where(field, "==", blockedId);
+      await processLoans(server, query, async (context, loan) => {
+        // A retried job can run after the block was lifted.
+        if (await isContactBlocked(context, blockerId, blockedId)) {
+          await cancelUnstartedLoan(context, loan, blockerId);
+        }
+      });
     }
   },
 };

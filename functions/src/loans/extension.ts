@@ -49,8 +49,10 @@ export const approveExtension: CommandHandler<"approveExtension"> = (
     const addedDates = getAddedDates(loan, endDate);
     requireFreeDates(await readCompetingCalendar(context, loan), addedDates, context.now);
     await declineOverlappingRequests(context, loan, addedDates);
+    // A return time was arranged for the old end date. A pickup time still applies.
+    const meeting = loan.state === "active" ? null : loan.meeting;
     return {
-      changes: { endDate, requestedEndDate: null },
+      changes: { endDate, requestedEndDate: null, meeting },
       detail: `Now due back on ${formatLocalDate(endDate)}`,
     };
   });

@@ -1,9 +1,11 @@
 import { sortBy } from "es-toolkit";
 
 import { addLocalDays, formatLocalDate, getLocalDate } from "@domain/common/dates";
+import { isToolOverdue } from "@domain/loans/availability";
 import { isLoanOverdue } from "@domain/loans/deadlines";
 import { appendLoanEvent } from "@domain/loans/events";
 import type { Loan, LoanEvent } from "@domain/loans/loan";
+import type { Tool } from "@domain/tools/tool";
 
 import type { TransactionContext } from "../core/transaction";
 import { listToolLoans } from "./queries";
@@ -58,4 +60,15 @@ export async function updateLaterLoans(
     const warnedLoans = laterLoans.filter((next) => next.isToolDelayed);
     await setToolDelay(context, warnedLoans, false);
   }
+}
+
+/** Resuming `tool` means that its owner has it again, which ends an unresolved loan's warning. */
+export async function clearResumedToolDelay(
+  context: TransactionContext,
+  tool: Tool,
+): Promise<void> {
+  if (isToolOverdue(tool, context.now)) return;
+  const loans = await listToolLoans(context, tool.id, ["requested", "approved"]);
+  const warnedLoans = loans.filter((loan) => loan.isToolDelayed);
+  await setToolDelay(context, warnedLoans, false);
 }

@@ -1,13 +1,10 @@
-import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
-
-import { getMemberPath } from "@domain/common/paths";
 import { loanSchema, type Loan } from "@domain/loans/loan";
 import { getNeighborsPath, neighborSchema } from "@domain/loans/neighbor";
-import { memberSchema } from "@domain/members/member";
 
 import { iteratePages } from "../core/documents";
 import type { Server } from "../core/server";
-import { runTransaction, type TransactionContext } from "../core/transaction";
+import type { TransactionContext } from "../core/transaction";
+import { copyNameByPage, syncNameField } from "../members/nameCopies";
 import { cancelMemberLoans } from "./cancelMemberLoans";
 import { createMemberLoansQuery } from "./queries";
 
@@ -27,29 +24,10 @@ export async function findDeletionHold(
   return loan ?? null;
 }
 
-/** Reading the name in each page's transaction keeps a slower job from restoring an old one. */
-async function copyNameByPage(
-  server: Server,
-  uid: string,
-  query: Query,
-  copyName: (context: TransactionContext, snapshot: QueryDocumentSnapshot, name: string) => unknown,
-): Promise<void> {
-  for await (const page of iteratePages(query)) {
-    await runTransaction(server, async (context) => {
-      const member = await context.transaction.get(getMemberPath(uid), memberSchema);
-      if (!member) return;
-      await Promise.all(page.map((snapshot) => copyName(context, snapshot, member.displayName)));
-    });
-  }
-}
-
 export async function syncLoanMemberCopies(server: Server, uid: string): Promise<void> {
   for (const { collection, idField, nameField } of NAME_COPIES) {
-    const query = server.db.collection(collection).where(idField, "==", uid).select(nameField);
-    await copyNameByPage(server, uid, query, ({ transaction }, snapshot, name) => {
-      if (snapshot.get(nameField) === name) return;
-      transaction.update(snapshot.ref.path, { [nameField]: name });
-    });
+    const query = server.db.collection(collection).where(idField, "==", uid);
+    await syncNameField(server, uid, query, nameField);
   }
 
   const neighbors = server.db.collection(getNeighborsPath(uid));

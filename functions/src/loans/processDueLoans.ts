@@ -1,20 +1,22 @@
 import { max } from "date-fns/max";
 
+import { createLink } from "@domain/common/links";
 import type { Loan } from "@domain/loans/loan";
 import { listDueReminders } from "@domain/loans/reminders";
 import { applyDeadline } from "@domain/loans/stateMachine";
 
 import type { ScheduledTask } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
+import { createNotice } from "../notices/createNotice";
 import { processLoans } from "./queries";
 import { saveLoanChange } from "./runLoanAction";
-import { createLoanNotice } from "./writeLoan";
 
 async function processDueLoan(context: TransactionContext, storedLoan: Loan): Promise<void> {
   const loan = applyDeadline(storedLoan, context.now);
+  const link = createLink("loan", loan.id);
   for (const { recipientIds, title, body } of listDueReminders(loan, context.now)) {
     for (const recipientId of recipientIds) {
-      await createLoanNotice(context, loan, recipientId, { category: "reminders", title, body });
+      await createNotice(context, recipientId, { category: "reminders", title, body, link });
     }
   }
   // A concurrent run with an earlier clock must not move `remindedAt` back.

@@ -5,7 +5,7 @@ import { memberSchema } from "@domain/members/member";
 
 import { enqueueJob } from "../core/jobs";
 import type { CommandHandler } from "../core/serverModule";
-import { syncMemberCopiesJob } from "../members/syncMemberCopies";
+import { syncRatingCopiesJob } from "../tools/memberLifecycle";
 import { runLoanAction } from "./runLoanAction";
 
 export const rateLoan: CommandHandler<"rateLoan"> = (context, { loanId, stars, text }) =>
@@ -28,6 +28,6 @@ export const rateLoan: CommandHandler<"rateLoan"> = (context, { loanId, stars, t
     };
     transaction.create(`reviews/${loanId}_${member.id}`, review);
     transaction.update(getMemberPath(subjectId), recalculateRating(subject, stars, 1));
-    enqueueJob(context, syncMemberCopiesJob, { uid: subjectId });
+    enqueueJob(context, syncRatingCopiesJob, { uid: subjectId });
     return { changes: { ratedBy: [...loan.ratedBy, member.id] } };
   });

@@ -21,3 +21,15 @@ export async function updateLoanPickupDirections(
   const loans = await listToolLoans(context, toolId, ["approved", "active"]);
   for (const { id } of loans) context.transaction.update(getLoanPath(id), { pickupDirections });
 }
+
+/** Copies the tool's new parts to the loans whose pickup has not been recorded yet. */
+export async function updateLoanParts(
+  context: TransactionContext,
+  toolId: string,
+  toolParts: string[],
+): Promise<void> {
+  const loans = await listToolLoans(context, toolId, ["requested", "approved"]);
+  for (const { id, pickupRecord } of loans) {
+    if (!pickupRecord) context.transaction.update(getLoanPath(id), { toolParts });
+  }
+}

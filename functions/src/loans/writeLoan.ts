@@ -2,14 +2,12 @@ import { compact, omit } from "es-toolkit";
 
 import { formatDateRange } from "@domain/common/dates";
 import { createLink } from "@domain/common/links";
-import { getLoanPath, getMemberPath } from "@domain/common/paths";
+import { getLoanPath } from "@domain/common/paths";
 import { describeLoanEvent } from "@domain/loans/events";
 import { isLoanInProgress } from "@domain/loans/handoff";
 import type { Loan, LoanEvent, LoanEventType } from "@domain/loans/loan";
 import { getNextCheckTime } from "@domain/loans/reminders";
 import { getAwaitedIds } from "@domain/loans/stateMachine";
-import { memberSchema } from "@domain/members/member";
-import type { NoticeContent } from "@domain/notices/notice";
 
 import type { TransactionContext } from "../core/transaction";
 import { createNotice } from "../notices/createNotice";
@@ -28,18 +26,6 @@ export function writeLoan({ transaction, now }: TransactionContext, loan: Loan):
   transaction.set(getLoanPath(loan.id), document, { merge: true });
 }
 
-/** Sends a notice that opens `loan`, unless the recipient was deleted or suspended. */
-export async function createLoanNotice(
-  context: TransactionContext,
-  loan: Loan,
-  recipientId: string,
-  content: Omit<NoticeContent, "link">,
-): Promise<void> {
-  const recipient = await context.transaction.get(getMemberPath(recipientId), memberSchema);
-  if (recipient?.status !== "active") return;
-  createNotice(context, recipientId, { ...content, link: createLink("loan", loan.id) });
-}
-
 /** Tells the parties who did not cause `event` about it. */
 export async function announceEvent(
   context: TransactionContext,
@@ -50,8 +36,9 @@ export async function announceEvent(
     ? [loan.borrowerId]
     : loan.participantIds.filter((uid) => uid !== event.actorId);
   const body = compact([`${loan.toolName}, ${formatDateRange(loan)}`, event.detail]).join(" · ");
+  const link = createLink("loan", loan.id);
   for (const recipientId of recipientIds) {
     const title = describeLoanEvent(loan, event, recipientId);
-    await createLoanNotice(context, loan, recipientId, { category: "loans", title, body });
+    await createNotice(context, recipientId, { category: "loans", title, body, link });
   }
 }

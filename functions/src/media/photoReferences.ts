@@ -16,7 +16,7 @@ interface PhotoChange {
 type ReferenceCountField = "toolReferenceCount" | "loanReferenceCount";
 
 /** Resolves to null unless `url` was issued by the `media` function and its photo still exists. */
-export async function readPhotoByUrl(
+async function readPhotoByUrl(
   { transaction, adapters }: TransactionContext,
   url: string,
 ): Promise<Photo | null> {

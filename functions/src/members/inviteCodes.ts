@@ -51,7 +51,7 @@ export async function redeemInviteCode(
   const inviter = await context.transaction.get(getMemberPath(invite.inviterId), memberSchema);
   if (inviter?.status !== "active") return null;
 
-  createNotice(context, inviter.id, {
+  await createNotice(context, inviter.id, {
     category: "community",
     title: `${newMember.displayName} joined Overfence`,
     body: "They signed up with your invite code. Say hello!",

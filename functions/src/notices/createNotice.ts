@@ -1,4 +1,5 @@
-import { getNoticesPath } from "@domain/common/paths";
+import { getMemberPath, getNoticesPath } from "@domain/common/paths";
+import { memberSchema } from "@domain/members/member";
 import type { NoticeContent } from "@domain/notices/notice";
 
 import type { TransactionContext } from "../core/transaction";
@@ -7,12 +8,18 @@ export function buildNoticeDocument(content: NoticeContent, now: Date) {
   return { ...content, isRead: false, createdAt: now };
 }
 
-/** Adds a notice to the inbox of `recipientId`. A trigger then sends it as a push. */
-export function createNotice(
+/**
+ * Adds a notice to the inbox of `recipientId`, unless that member is suspended or deleted, and
+ * resolves to whether it did. A trigger then sends the notice as a push.
+ */
+export async function createNotice(
   { db, transaction, now }: TransactionContext,
   recipientId: string,
   content: NoticeContent,
-): void {
+): Promise<boolean> {
+  const recipient = await transaction.get(getMemberPath(recipientId), memberSchema);
+  if (recipient?.status !== "active") return false;
   const { path } = db.collection(getNoticesPath(recipientId)).doc();
   transaction.create(path, buildNoticeDocument(content, now));
+  return true;
 }

@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit";
+import { z } from "zod";
 
 import {
   getAccountPath,
@@ -10,7 +11,9 @@ import { accountSchema } from "@domain/members/account";
 import { memberSchema } from "@domain/members/member";
 import { toolSchema } from "@domain/tools/tool";
 
+import { listingAlertsJob } from "../alerts/savedSearches";
 import { iteratePages } from "../core/documents";
+import { enqueueJob, type Job } from "../core/jobs";
 import type { Server } from "../core/server";
 import { runTransaction, type TransactionContext } from "../core/transaction";
 import { getLocationFields, getOwnerFields } from "./derivedFields";
@@ -32,8 +35,16 @@ export async function syncToolMemberCopies(server: Server, uid: string): Promise
   }
 }
 
+/** Only tools hold a copy of the rating, so this reads none of the member's history. */
+export const syncRatingCopiesJob: Job<{ uid: string }> = {
+  type: "syncRatingCopies",
+  payloadSchema: z.object({ uid: z.string() }),
+  run: (server, { uid }) => syncToolMemberCopies(server, uid),
+};
+
 /** Reads the owner inside the transaction, so that a slower, older job cannot write stale values. */
-async function syncTools({ transaction }: TransactionContext, uid: string, toolIds: string[]) {
+async function syncTools(context: TransactionContext, uid: string, toolIds: string[]) {
+  const { transaction } = context;
   const [owner, account, tools] = await Promise.all([
     transaction.get(getMemberPath(uid), memberSchema),
     transaction.get(getAccountPath(uid), accountSchema),
@@ -47,6 +58,9 @@ async function syncTools({ transaction }: TransactionContext, uid: string, toolI
       ...getOwnerFields(owner),
       ...(tool.usesPublicPoint && publicPointFields),
     });
+    if (tool.usesPublicPoint && tool.geohash !== publicPointFields.geohash) {
+      enqueueJob(context, listingAlertsJob, { toolId: tool.id });
+    }
   }
 }
 

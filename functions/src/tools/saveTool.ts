@@ -12,7 +12,7 @@ import { listingAlertsJob } from "../alerts/savedSearches";
 import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
 import type { CommandHandler, MemberContext } from "../core/serverModule";
-import { updateLoanPickupDirections } from "../loans/toolLifecycle";
+import { updateLoanParts, updateLoanPickupDirections } from "../loans/toolLifecycle";
 import { updateToolPhotos } from "../media/photoReferences";
 import { readAccount } from "../members/readAccount";
 import { getLocationFields, getOwnerFields } from "./derivedFields";
@@ -43,6 +43,7 @@ export const saveTool: CommandHandler<"saveTool"> = async (context, input) => {
 
   if (storedTool) {
     transaction.update(getToolPath(toolId), fields);
+    if (parts && !isEqual(parts, storedTool.parts)) await updateLoanParts(context, toolId, parts);
   } else {
     incrementToolCount(context);
     transaction.create(getToolPath(toolId), {

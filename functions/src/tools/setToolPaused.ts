@@ -7,6 +7,7 @@ import { toolBackAlertsJob } from "../alerts/savedTools";
 import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
 import type { CommandHandler } from "../core/serverModule";
+import { clearResumedToolDelay } from "../loans/laterLoans";
 import { readOwnTool } from "./readOwnTool";
 
 export const setToolPaused: CommandHandler<"setToolPaused"> = async (context, input) => {
@@ -23,6 +24,7 @@ export const setToolPaused: CommandHandler<"setToolPaused"> = async (context, in
     updatedAt: context.now,
   });
   if (tool.status === "paused" && !input.paused) {
+    await clearResumedToolDelay(context, tool);
     enqueueJob(context, listingAlertsJob, { toolId: tool.id });
     enqueueJob(context, toolBackAlertsJob, { toolId: tool.id });
   }

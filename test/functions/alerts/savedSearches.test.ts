@@ -68,6 +68,20 @@ test("a blocked owner's listing leaves the search saved", async () => {
   expect(await readSavedSearches()).toHaveLength(1);
 });
 
+test.each(["suspended", "deleted"])("a %s member gets no notice", async (status) => {
+  await server.db.doc(`users/${member.uid}`).update({ status });
+  await createTool(server, owner, { name: "String Trimmer" });
+  expect(await readAlerts(server, member)).toEqual([]);
+});
+
+test("a tool that moves nearby with its owner's home notifies the member", async () => {
+  const distantOwner = await createMember(server, { homeAddress: "Austin, TX 78704" });
+  await createTool(server, distantOwner, { name: "String Trimmer" });
+  await server.runJobs();
+  await server.runCommand(distantOwner, "updateHome", { homeAddress: "Portland, OR 97202" });
+  expect(await readAlerts(server, member)).toHaveLength(1);
+});
+
 test("a saved search follows a home move", async () => {
   const newHome = getDestinationPoint(HOME, 30, 90);
   await server.db

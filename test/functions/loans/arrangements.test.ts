@@ -1,4 +1,4 @@
-import { completeHandoff, createLoan, readLoan } from "../../support/loans";
+import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { createTestServer } from "../../support/server";
 import { createTool } from "../../support/tools";
@@ -80,6 +80,26 @@ describe("pickup directions", () => {
   });
 });
 
+describe("an edit of the tool's parts", () => {
+  async function saveParts({ id: loanId, lender, tool }, parts) {
+    await server.runCommand(lender, "saveTool", { ...tool, toolId: tool.id, parts });
+    return readLoan(server, loanId);
+  }
+
+  test.each(["requested", "approved"])("reaches a loan that is %s", async (state) => {
+    const loan = await createLoan(server, { state });
+
+    expect((await saveParts(loan, ["Battery"])).toolParts).toEqual(["Battery"]);
+  });
+
+  test("does not reach a loan whose pickup is recorded", async () => {
+    const loan = await createLoan(server, { state: "approved" });
+    await recordHandoff(server, loan, loan.lender, "pickup");
+
+    expect((await saveParts(loan, ["Battery"])).toolParts).toEqual([]);
+  });
+});
+
 describe("an extension", () => {
   let loan;
   beforeEach(async () => {
@@ -107,6 +127,17 @@ describe("an extension", () => {
     expect((await readLoan(server, loan.id)).endDate).toBe("2030-06-06");
     const { bookings } = await server.readDocument(`tools/${loan.tool.id}`);
     expect(bookings).toMatchObject([{ endDate: "2030-06-06" }]);
+  });
+
+  test("clears the return time once approved", async () => {
+    const input = { loanId: loan.id, stage: "return", date: "2030-06-03", time: "17:30" };
+    await server.runCommand(loan.borrower, "proposeHandoffTime", input);
+    await server.runCommand(loan.lender, "acceptHandoffTime", input);
+    await requestExtension("2030-06-06");
+
+    await answerExtension("approveExtension", "2030-06-06");
+
+    expect((await readLoan(server, loan.id)).meeting).toBeNull();
   });
 
   test("keeps the end date when declined", async () => {

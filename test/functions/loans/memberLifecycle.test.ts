@@ -110,6 +110,17 @@ describe("a block", () => {
     expect(states).toEqual(["cancelled", "cancelled", "requested"]);
   });
 
+  test("cancels nothing when its job runs after the unblock", async () => {
+    const { lender, borrower, tool } = await createLoan(server, { state: "declined" });
+    await server.runCommand(lender, "blockMember", { memberId: borrower.uid });
+    await server.runCommand(lender, "unblockMember", { memberId: borrower.uid });
+    const loan = await createLoan(server, { lender, borrower, tool });
+
+    await server.runJobs();
+
+    expect(await readState(loan)).toBe("requested");
+  });
+
   test("lets an active loan be finished", async () => {
     const loan = await createLoan(server, { state: "active" });
     await blockMember(loan.lender, loan.borrower);

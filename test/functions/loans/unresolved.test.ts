@@ -64,6 +64,12 @@ describe("when a lender ends a loan that is 14 days overdue", () => {
     ]);
   });
 
+  test("resuming the tool clears the later borrowers' warning", async () => {
+    await server.runCommand(loan.lender, "setToolPaused", { toolId: loan.tool.id, paused: false });
+
+    expect((await readLoan(server, laterLoan.id)).isToolDelayed).toBe(false);
+  });
+
   test("reminders stop", async () => {
     await runScheduleAt(server, getPortlandTime("2030-06-18"));
 

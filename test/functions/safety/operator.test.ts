@@ -5,7 +5,7 @@ import { range } from "es-toolkit";
 
 import { parseCommand } from "../../../scripts/operator/commands";
 import { REPORT_PAGE_SIZE } from "../../../scripts/operator/reports";
-import { completeHandoff, createLoan, readLoan } from "../../support/loans";
+import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { createTestServer } from "../../support/server";
 import { sendSos } from "../../support/sos";
@@ -170,6 +170,16 @@ describe("reinstate", () => {
 
     const tools = await Promise.all([availableTool, pausedTool, loan.tool].map(readTool));
     expect(tools.map(({ status }) => status)).toEqual(["available", "paused", "onLoan"]);
+  });
+
+  it("leaves a tool paused whose loan ended unresolved during the suspension", async () => {
+    const loan = await createLoan(server, { state: "active", lender: member });
+    await runOperator("suspend", member.uid);
+    await recordHandoff(server, loan, loan.borrower, "return");
+    server.advanceTime({ days: 14 });
+    await server.runCommand(loan.borrower, "closeLoanUnresolved", { loanId: loan.id });
+    await runOperator("reinstate", member.uid);
+    expect(await readTool(loan.tool)).toMatchObject({ status: "paused" });
   });
 
   it("lets the member finish an active loan", async () => {
