@@ -1,10 +1,11 @@
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
-import { Suspense, use } from "react";
+import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
 import { App } from "@/App";
 import { createAuthPersistence } from "@/lib/authPersistence";
+import type { Adapters } from "@/types/adapters";
 
 import { createDevAdapters } from "./adapters";
 import { createDevSettings, createEmulatorClient } from "./firebaseClient";
@@ -22,19 +23,20 @@ const firebase = createEmulatorClient(
   address,
   isBrowser ? browserLocalPersistence : createAuthPersistence(),
 );
-const pendingAdapters = createDevAdapters({
-  functionsUrl: settings.functionsUrl,
-  getIdToken: firebase.getIdToken,
-  mediaStore: process.env.EXPO_PUBLIC_MEDIA_STORE === "local" ? "local" : "server",
-});
 
 function DevApp() {
-  const app = <App settings={settings} firebase={firebase} adapters={use(pendingAdapters)} />;
+  const [adapters, setAdapters] = useState<Adapters>();
+  useEffect(() => {
+    void createDevAdapters({
+      functionsUrl: settings.functionsUrl,
+      getIdToken: firebase.getIdToken,
+      mediaStore: process.env.EXPO_PUBLIC_MEDIA_STORE === "local" ? "local" : "server",
+    }).then(setAdapters);
+  }, []);
+  if (!adapters) return null;
+
+  const app = <App settings={settings} firebase={firebase} adapters={adapters} />;
   return isBrowser ? <PhoneColumn>{app}</PhoneColumn> : app;
 }
 
-registerRootComponent(() => (
-  <Suspense>
-    <DevApp />
-  </Suspense>
-));
+registerRootComponent(DevApp);
