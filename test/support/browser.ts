@@ -1,5 +1,9 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { once } from "es-toolkit";
+import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 
+import { createEmulatorClient } from "../../dev/firebaseClient";
+import { TEST_ADDRESS } from "../../dev/runtime/environment";
 import { getEmulatorServer } from "./emulatorServer";
 import { reserveNeighborhood } from "./neighborhoods";
 
@@ -38,6 +42,17 @@ export async function signIn(page, { email, password }) {
   await expect(page.getByRole("button", { name: "Quick actions" })).toBeVisible();
 }
 
+const getAuth = once(() => createEmulatorClient(TEST_ADDRESS, inMemoryPersistence).auth);
+
+/** The browser storage that a sign-in leaves behind, which saves each test a page load. */
+async function createSignedInState(origin, { email, password }) {
+  const auth = getAuth();
+  const { user } = await signInWithEmailAndPassword(auth, email, password);
+  const name = `firebase:authUser:${auth.config.apiKey}:${auth.name}`;
+  const localStorage = [{ name, value: JSON.stringify(user) }];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
 export function getButton(page, name) {
   return page.getByRole("button", { name, exact: true });
 }
@@ -69,8 +84,12 @@ export const test = baseTest.extend({
     const contexts = [];
     const errors = [];
 
-    await provide(async (member, { path, ...contextOptions } = {}) => {
-      const context = await browser.newContext({ reducedMotion: "reduce", ...contextOptions });
+    await provide(async (member, { path = "/", ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        reducedMotion: "reduce",
+        storageState: member ? await createSignedInState(baseURL, member) : undefined,
+        ...contextOptions,
+      });
       const patterns = [];
       contexts.push(context);
       expectedErrorPatterns.set(context, patterns);
@@ -86,11 +105,9 @@ export const test = baseTest.extend({
       });
 
       const page = await context.newPage();
-      if (member) {
-        await page.goto("/sign-in");
-        await signIn(page, member);
-      }
-      if (path || !member) await page.goto(path ?? "/");
+      await page.goto(path);
+      // The tabs mount beneath the screen of any path.
+      if (member) await expect(page.getByLabel("Quick actions")).toBeAttached();
       return page;
     });
 
