@@ -2,9 +2,10 @@ import { chunk, countBy, delay, isEqual, noop, range, sumBy, uniq } from "es-too
 
 import { addLocalDays, getLocalDate } from "@domain/common/dates";
 
-import { createDirectThread } from "../support/chat";
+import { getFunctionsUrl, TEST_ADDRESS } from "../../dev/runtime/environment";
+import { createDirectThread, writeMessage } from "../support/chat";
 import { getEmulatorServer } from "../support/emulatorServer";
-import { createBorrower, readLoan } from "../support/loans";
+import { createBorrower, createLoan, readLoan } from "../support/loans";
 import { createMember } from "../support/members";
 import {
   createConfirmationDraft,
@@ -14,6 +15,7 @@ import {
 } from "../support/phone";
 import { createTool } from "../support/tools";
 import { createRandom } from "./random";
+import { recordViolation } from "./violations";
 
 /** Keeps each member within the rate limits. */
 const LOANS_PER_PAIR = 20;
@@ -28,7 +30,8 @@ const QUEUED_EVENT_TYPES = [
 const ITEMS_PER_LOAN = 2 * QUEUED_EVENT_TYPES.length;
 const FAULT_PROBABILITY = 0.15;
 const POLL_INTERVAL_MS = 20;
-const RESTART_PROBABILITY_PER_POLL = 0.01;
+const RESTART_PROBABILITY = 0.25;
+const RESTART_MAX_DELAY_MS = 250;
 const DRAIN_TIMEOUT_MS = 180_000;
 
 /** Resolves once `draft` and a message are stored. Either may still be unsent. */
@@ -46,8 +49,14 @@ async function queueItems(pair, phone, draft) {
   pair.report.queued += 2;
 }
 
-/** Restarts `phone` at random until it has no item of `kind`, and presses Retry on rejected items. */
+/** Restarts `phone` at random, then waits until it has no item of `kind`. Retries rejected items. */
 async function drainOutbox({ random, report }, phone, kind) {
+  while (random.drawBoolean(RESTART_PROBABILITY)) {
+    await delay(random.drawInteger(0, RESTART_MAX_DELAY_MS));
+    report.restarts += 1;
+    await phone.restart();
+  }
+
   const deadline = Date.now() + DRAIN_TIMEOUT_MS;
   while (phone.outbox.store.items.some((item) => item.kind === kind)) {
     const { items } = phone.outbox.store;
@@ -58,11 +67,7 @@ async function drainOutbox({ random, report }, phone, kind) {
     }
     // On a phone, the system's network event prompts this check.
     if (!phone.services.connectivity.isOnline) void phone.services.connectivity.check();
-    await delay(random.drawInteger(0, 2 * POLL_INTERVAL_MS));
-    if (random.drawBoolean(RESTART_PROBABILITY_PER_POLL)) {
-      report.restarts += 1;
-      await phone.restart();
-    }
+    await delay(POLL_INTERVAL_MS);
   }
 }
 
@@ -159,10 +164,18 @@ async function runPair(pair, loanNumbers) {
     const crashCount = sumBy(phones, ({ crashReports }) => crashReports.length);
     if (crashCount > 0) throw new Error(`The phones sent ${crashCount} crash reports.`);
   } catch (error) {
-    pair.report.violations.push({ seed: pair.seed, error: error.stack, log: [] });
+    recordViolation(pair.report, pair.seed, error);
   } finally {
     await Promise.all(phones.map((phone) => phone.close()));
   }
+}
+
+/** The emulator starts another process for each request that arrives during a cold start. */
+export async function warmUpFunctions() {
+  const server = getEmulatorServer();
+  const { id, lender } = await createLoan(server);
+  await writeMessage(server, { collection: "loans", conversationId: id }, lender, "Hello");
+  await fetch(`${getFunctionsUrl(TEST_ADDRESS)}/media`);
 }
 
 /** Sends at least `itemCount` items from pairs of phones with a faulty network to the functions. */

@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 
+import { recordViolation } from "../violations";
 import { HOME_ADDRESS } from "./candidates";
 import { STEPS } from "./steps";
 import { incrementCount, World } from "./world";
@@ -31,7 +32,7 @@ async function runWorld(seed, report) {
     const events = world.state.loans.flatMap((loan) => loan.events);
     for (const { type } of events) incrementCount(report.loanEventCounts, type);
   } catch (error) {
-    report.violations.push({ seed, error: error.stack, log: world.log });
+    recordViolation(report, seed, error, world.log);
   } finally {
     report.commandCount += world.commandCount;
     await world.server.close();
