@@ -11,6 +11,7 @@ if (!executablePath) throw new Error("Chromium is missing. Install it, or set CH
 export default defineConfig({
   testDir: "test/e2e",
   tsconfig: "./tsconfig.json",
+  globalTeardown: "./test/support/checkBrowserIndexes.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -76,10 +76,3 @@ export async function startEmulators(
       /Unhandled error|Failed to load function|Your function was killed|Export failed|suggestions are off/,
   });
 }
-
-/** Calls the REST API of the emulator on `port`, and returns the response's body. */
-export async function callEmulator(port: number, method: string, urlPath: string): Promise<string> {
-  const response = await fetch(`http://${LOOPBACK_HOST}:${port}/${urlPath}`, { method });
-  if (!response.ok) throw new Error(`${method} ${response.url} returned ${response.status}.`);
-  return response.text();
-}

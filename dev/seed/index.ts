@@ -1,6 +1,6 @@
 import type { Server } from "@functions/core/server";
 
-import { callEmulator } from "../runtime/emulators";
+import { callEmulator } from "../runtime/callEmulator";
 import { PROJECT_ID, type Ports } from "../runtime/environment";
 import { seedNeighborhood } from "./seedNeighborhood";
 

@@ -10,6 +10,9 @@ import { runJob } from "@functions/dispatch/runJobs";
 import { runScheduledTasks } from "@functions/dispatch/runScheduledTasks";
 
 import { createDevServerAdapters } from "../../dev/functions/adapters";
+import { callEmulator } from "../../dev/runtime/callEmulator";
+import { TEST_PORTS } from "../../dev/runtime/environment";
+import { assertIndexesDeclared } from "./indexes";
 
 /** 10:00 on June 1 in Portland, Oregon. */
 const DEFAULT_NOW = "2030-06-01T17:00:00Z";
@@ -63,10 +66,9 @@ export function createTestServer({ adapters = {} } = {}) {
     async close() {
       await server.db.terminate();
       await deleteApp(app);
+      await assertIndexesDeclared(projectId);
       const databasePath = `projects/${projectId}/databases/(default)/documents`;
-      await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${databasePath}`, {
-        method: "DELETE",
-      });
+      await callEmulator(TEST_PORTS.firestore, "DELETE", `emulator/v1/${databasePath}`);
     },
   };
   return server;
