@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 
 import { getDestinationPoint } from "@domain/common/geo";
 
@@ -66,7 +66,7 @@ test("distance is from the device when permitted, until the member picks home", 
 });
 
 test("fifteen tools on one point stay reachable on the map", async ({ server, openApp }) => {
-  await createToolsAround(
+  const { tools } = await createToolsAround(
     server,
     range(10, 25).map((number) => ({ name: `Clamp ${number}`, distanceKm: 2 })),
   );
@@ -74,8 +74,10 @@ test("fifteen tools on one point stay reachable on the map", async ({ server, op
   await page.getByRole("tab", { name: "Map" }).click();
 
   await getButton(page, "15 tools").click();
-  await scrollUntilVisible(page, getToolButton(page, "Clamp 24"));
-  await getToolButton(page, "Clamp 24").click();
+  // Tools at the same distance are ordered by id.
+  const lastToolButton = getToolButton(page, sortBy(tools, ["id"]).at(-1).name);
+  await scrollUntilVisible(page, lastToolButton);
+  await lastToolButton.click();
 
   await expect(getButton(page, "List a tool to unlock")).toBeVisible();
 });
