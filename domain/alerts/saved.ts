@@ -16,7 +16,7 @@ export const savedSearchSchema = z.object({
   text: z.string(),
   radiusKm: z.number(),
 });
-export type SavedSearch = z.infer<typeof savedSearchSchema>;
+type SavedSearch = z.infer<typeof savedSearchSchema>;
 
 export function getSavedToolsPath(uid: string): string {
   return `users/${uid}/savedTools`;

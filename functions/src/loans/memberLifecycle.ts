@@ -1,9 +1,11 @@
 import { loanSchema, type Loan } from "@domain/loans/loan";
 import { getNeighborsPath, neighborSchema } from "@domain/loans/neighbor";
 
+import { deleteOrphanedConversations } from "../chat/orphanedConversations";
 import { iteratePages } from "../core/documents";
 import type { Server } from "../core/server";
-import type { TransactionContext } from "../core/transaction";
+import { runTransaction, type TransactionContext } from "../core/transaction";
+import { releasePhotos } from "../media/photoReferences";
 import { copyNameByPage, syncNameField } from "../members/nameCopies";
 import { cancelMemberLoans } from "./cancelMemberLoans";
 import { createMemberLoansQuery } from "./queries";
@@ -38,10 +40,26 @@ export async function syncLoanMemberCopies(server: Server, uid: string): Promise
   });
 }
 
-/** Loans and reviews stay, since they are also the other party's history. */
+async function deleteLoan(context: TransactionContext, path: string): Promise<void> {
+  const loan = await context.transaction.get(path, loanSchema);
+  if (!loan) return;
+  await releasePhotos(context, "loanReferenceCount", [
+    loan.toolPhotoUrl,
+    ...loan.pickupPhotos,
+    ...loan.returnPhotos,
+    ...(loan.pickupRecord?.objection?.photoUrls ?? []),
+    ...(loan.returnRecord?.objection?.photoUrls ?? []),
+  ]);
+  context.transaction.delete(path);
+}
+
+/** A loan is also the other party's history, so it is deleted only when both have left. */
 export async function removeLoanMemberData(server: Server, uid: string): Promise<void> {
   const { db } = server;
   await cancelMemberLoans(server, uid);
+  await deleteOrphanedConversations(server, "loans", uid, ({ ref }) =>
+    runTransaction(server, (context) => deleteLoan(context, ref.path)),
+  );
   for await (const page of iteratePages(db.collection(getNeighborsPath(uid)))) {
     const batch = db.batch();
     for (const { id, ref } of page)

@@ -38,6 +38,18 @@ function changeReferenceCount(
   });
 }
 
+/** Subtracts one reference from `field` of each photo in `urls`. */
+export async function releasePhotos(
+  context: TransactionContext,
+  field: ReferenceCountField,
+  urls: readonly string[],
+): Promise<void> {
+  for (const url of urls) {
+    const photo = await readPhotoByUrl(context, url);
+    if (photo) changeReferenceCount(context, photo, field, -1);
+  }
+}
+
 /** `loanId` is null for a tool's photos. */
 async function updateReferences(
   context: MemberContext,
@@ -56,15 +68,12 @@ async function updateReferences(
     if (!previousUrls.includes(url)) changeReferenceCount(context, photo, field, 1);
   }
 
-  for (const url of difference(previousUrls, nextUrls)) {
-    const photo = await readPhotoByUrl(context, url);
-    if (photo) changeReferenceCount(context, photo, field, -1);
-  }
+  await releasePhotos(context, field, difference(previousUrls, nextUrls));
 }
 
 /**
  * Records which photos a tool shows. Throws unless the caller uploaded each of `nextUrls` as a
- * tool photo. `previousUrls` is empty for a new tool, and `nextUrls` for a deleted one.
+ * tool photo. `previousUrls` is empty for a new tool.
  */
 export function updateToolPhotos(context: MemberContext, change: PhotoChange): Promise<void> {
   return updateReferences(context, null, change);

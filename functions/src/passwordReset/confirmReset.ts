@@ -12,24 +12,36 @@ import type { Caller } from "../core/caller";
 import type { Server } from "../core/server";
 import { runTransaction } from "../core/transaction";
 import { deletePushTokens } from "../notices/pushTokens";
-import { getResetRecordPath, hashResetCode, resetRecordSchema } from "./resetRecord";
+import {
+  getResetRecordPath,
+  hashResetCode,
+  resetRecordSchema,
+  type ResetRecord,
+} from "./resetRecord";
 
-/** Resolves to whether `code` is valid. It must not throw, or the attempt would be rolled back. */
-function consumeResetCode(server: Server, email: string, code: string): Promise<boolean> {
+/**
+ * Resolves to the deleted record if `code` is valid, and to null otherwise. It must not throw, or
+ * the attempt would be rolled back.
+ */
+function consumeResetCode(
+  server: Server,
+  email: string,
+  code: string,
+): Promise<ResetRecord | null> {
   const path = getResetRecordPath(email);
   return runTransaction(server, async ({ transaction, now }) => {
     const record = await transaction.get(path, resetRecordSchema);
-    if (!record || record.expiresAt <= now) return false;
-    if (record.attemptCount >= LIMITS.resetCodeMaxAttempts) return false;
+    if (!record || record.expiresAt <= now) return null;
+    if (record.attemptCount >= LIMITS.resetCodeMaxAttempts) return null;
 
     // Hashed even when no code was sent, so that an email without an account takes as long.
     const codeHash = await hashResetCode(code, record.requestId);
     if (record.codeHash && timingSafeEqual(codeHash, record.codeHash)) {
       transaction.delete(path);
-      return true;
+      return record;
     }
     transaction.update(path, { attemptCount: record.attemptCount + 1 });
-    return false;
+    return null;
   });
 }
 
@@ -38,14 +50,24 @@ function revokeIdTokens(server: Server, uid: string): Promise<void> {
   return runTransaction(server, async ({ transaction, now }) => {
     const member = await transaction.get(getMemberPath(uid), memberSchema);
     // A token's `auth_time` is in whole seconds.
-    if (member) transaction.update(getMemberPath(uid), { signInsValidFrom: startOfSecond(now) });
+    const signInsValidFrom = startOfSecond(now);
+    if (member) transaction.update(getMemberPath(uid), { signInsValidFrom });
   });
+}
+
+async function replacePassword(server: Server, email: string, password: string): Promise<void> {
+  const { uid } = await server.auth.getUserByEmail(email);
+  await server.auth.updateUser(uid, { password });
+  await server.auth.revokeRefreshTokens(uid);
+  await revokeIdTokens(server, uid);
+  await deletePushTokens(server, uid);
 }
 
 /** Sets a new password and revokes every sign-in. All failed checks share one error. */
 export async function confirmReset(server: Server, _caller: Caller | null, data: unknown) {
   const { email, code, newPassword } = parseInput(resetConfirmationSchema, data);
-  if (!(await consumeResetCode(server, email, code))) {
+  const record = await consumeResetCode(server, email, code);
+  if (!record) {
     throw new DomainError(
       "invalid-argument",
       "That code is wrong or no longer works. Check it, or send a new one.",
@@ -53,10 +75,12 @@ export async function confirmReset(server: Server, _caller: Caller | null, data:
     );
   }
 
-  const { uid } = await server.auth.getUserByEmail(email);
-  await server.auth.updateUser(uid, { password: newPassword });
-  await server.auth.revokeRefreshTokens(uid);
-  await revokeIdTokens(server, uid);
-  await deletePushTokens(server, uid);
+  try {
+    await replacePassword(server, email, newPassword);
+  } catch (error) {
+    // The app offers a retry with the same code.
+    await server.db.doc(getResetRecordPath(email)).set(record);
+    throw error;
+  }
   return {};
 }

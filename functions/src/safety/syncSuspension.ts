@@ -1,5 +1,4 @@
 import { compact } from "es-toolkit";
-import { FieldValue } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { getMemberPath, getToolPath } from "@domain/common/paths";
@@ -29,7 +28,7 @@ async function syncTools({ transaction }: TransactionContext, uid: string, toolI
     } else if (owner?.status === "active" && tool.isPausedBySuspension) {
       transaction.update(getToolPath(tool.id), {
         ...getStatusFields(getListedStatus(tool.bookings)),
-        isPausedBySuspension: FieldValue.delete(),
+        isPausedBySuspension: false,
       });
     }
   }

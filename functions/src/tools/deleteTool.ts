@@ -1,21 +1,25 @@
 import { getMemberPath, getPickupDirectionsPath, getToolPath } from "@domain/common/paths";
+import type { Tool } from "@domain/tools/tool";
 
 import type { CommandHandler } from "../core/serverModule";
+import type { TransactionContext } from "../core/transaction";
 import { declineRequestsForDeletedTool } from "../loans/toolLifecycle";
-import { updateToolPhotos } from "../media/photoReferences";
+import { releasePhotos } from "../media/photoReferences";
 import { readOwnTool } from "./readOwnTool";
 
 /** Approved and active loans hold their own copy of what they show, so they go on. */
+export async function removeListing(context: TransactionContext, tool: Tool): Promise<void> {
+  await Promise.all([
+    releasePhotos(context, "toolReferenceCount", tool.photoUrls),
+    declineRequestsForDeletedTool(context, tool.id),
+  ]);
+  context.transaction.delete(getToolPath(tool.id));
+  context.transaction.delete(getPickupDirectionsPath(tool.id));
+}
+
 export const deleteTool: CommandHandler<"deleteTool"> = async (context, { toolId }) => {
   const { transaction, member } = context;
-  const tool = await readOwnTool(context, toolId);
-  await Promise.all([
-    updateToolPhotos(context, { previousUrls: tool.photoUrls, nextUrls: [] }),
-    declineRequestsForDeletedTool(context, toolId),
-  ]);
-
-  transaction.delete(getToolPath(toolId));
-  transaction.delete(getPickupDirectionsPath(toolId));
+  await removeListing(context, await readOwnTool(context, toolId));
   transaction.update(getMemberPath(member.id), { toolCount: member.toolCount - 1 });
   return {};
 };

@@ -1,12 +1,7 @@
-import { compact } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 import { z } from "zod";
 
-import {
-  getAccountPath,
-  getMemberPath,
-  getPickupDirectionsPath,
-  getToolPath,
-} from "@domain/common/paths";
+import { getAccountPath, getMemberPath, getToolPath } from "@domain/common/paths";
 import { accountSchema } from "@domain/members/account";
 import { memberSchema } from "@domain/members/member";
 import { toolSchema } from "@domain/tools/tool";
@@ -16,6 +11,7 @@ import { iteratePages } from "../core/documents";
 import { enqueueJob, type Job } from "../core/jobs";
 import type { Server } from "../core/server";
 import { runTransaction, type TransactionContext } from "../core/transaction";
+import { removeListing } from "./deleteTool";
 import { getLocationFields, getOwnerFields } from "./derivedFields";
 
 const PAGE_SIZE = 50;
@@ -54,10 +50,9 @@ async function syncTools(context: TransactionContext, uid: string, toolIds: stri
 
   const publicPointFields = await getLocationFields(account.publicPoint, owner, account);
   for (const tool of compact(tools)) {
-    transaction.update(getToolPath(tool.id), {
-      ...getOwnerFields(owner),
-      ...(tool.usesPublicPoint && publicPointFields),
-    });
+    const fields = { ...getOwnerFields(owner), ...(tool.usesPublicPoint && publicPointFields) };
+    if (isEqual(tool, { ...tool, ...fields })) continue;
+    transaction.update(getToolPath(tool.id), fields);
     if (tool.usesPublicPoint && tool.geohash !== publicPointFields.geohash) {
       enqueueJob(context, listingAlertsJob, { toolId: tool.id });
     }
@@ -65,13 +60,12 @@ async function syncTools(context: TransactionContext, uid: string, toolIds: stri
 }
 
 export async function removeToolMemberData(server: Server, uid: string): Promise<void> {
-  const { db } = server;
   for await (const toolIds of iterateToolIdPages(server, uid)) {
-    const batch = db.batch();
     for (const toolId of toolIds) {
-      batch.delete(db.doc(getToolPath(toolId)));
-      batch.delete(db.doc(getPickupDirectionsPath(toolId)));
+      await runTransaction(server, async (context) => {
+        const tool = await context.transaction.get(getToolPath(toolId), toolSchema);
+        if (tool) await removeListing(context, tool);
+      });
     }
-    await batch.commit();
   }
 }

@@ -2,6 +2,7 @@ import { getAccountPath, getMemberPath, getNoticesPath, getToolPath } from "@dom
 import { parsePhotoId } from "@domain/photos/urls";
 import { getPhotoPath } from "@functions/media/photo";
 
+import { sendMessage } from "../../support/chat";
 import { createLoan, readLoan, recordHandoff } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { createTestServer } from "../../support/server";
@@ -110,6 +111,31 @@ describe("after the deletion of a lender", () => {
     ["updateDisplayName", { displayName: "Ana" }],
   ])("a leftover token cannot run %s", async (command, input) => {
     await expect(server.runCommand(lender, command, input)).rejects.toThrow("has been deleted");
+  });
+});
+
+describe("after the deletion of both parties", () => {
+  let loanPath, photoUrls;
+
+  beforeAll(async () => {
+    const { id, lender, borrower } = await createLoan(server, { state: "closed" });
+    const { toolPhotoUrl, pickupPhotos, returnPhotos } = await readLoan(server, id);
+    loanPath = `loans/${id}`;
+    photoUrls = [toolPhotoUrl, ...pickupPhotos, ...returnPhotos];
+    await sendMessage(server, { collection: "loans", conversationId: id }, lender, "12 Alder St");
+    await deleteAccount(lender);
+    await deleteAccount(borrower);
+  });
+
+  it("the loan and its messages are gone", async () => {
+    expect(await server.readDocument(loanPath)).toBeNull();
+    expect(await server.readCollection(`${loanPath}/messages`)).toEqual([]);
+  });
+
+  it("the loan's photos are swept", async () => {
+    server.advanceTime({ days: 8 });
+    await server.runScheduledTasks();
+    expect(await Promise.all(photoUrls.map(readPhoto))).toEqual([null, null, null]);
   });
 });
 

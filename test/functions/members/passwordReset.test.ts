@@ -134,6 +134,13 @@ describe("confirmReset", () => {
     await expect(submitCode(getLastCode())).rejects.toThrow(INVALID_CODE_MESSAGE);
   });
 
+  it("accepts the same code after Auth failed to set the password", async () => {
+    jest.spyOn(server.auth, "updateUser").mockRejectedValueOnce(new Error("UNAVAILABLE"));
+    await expect(submitCode(getLastCode())).rejects.toThrow("UNAVAILABLE");
+    await submitCode(getLastCode());
+    expect(await readPassword()).toBe(NEW_PASSWORD);
+  });
+
   it("accepts a code just under 15 minutes old", async () => {
     server.advanceTime({ minutes: 14, seconds: 59 });
     await expect(submitCode(getLastCode())).resolves.toEqual({});
