@@ -22,6 +22,10 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone, a word that is wider than its row breaks. */
+      body [dir="auto"] {
+        overflow-wrap: anywhere;
+      }
       /* Tailwind's browser reset would override the `placeholderTextColor` prop. */
       ::placeholder {
         color: var(--placeholderTextColor) !important;

@@ -1,17 +1,12 @@
-import { useSyncExternalStore } from "react";
 import { Appearance } from "react-native";
+import { create } from "zustand";
 
 import { THEME_COLORS, type ThemeColors } from "@/constants/theme";
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-function getThemeColors(): ThemeColors {
-  return Appearance.getColorScheme() === "dark" ? THEME_COLORS.dark : THEME_COLORS.light;
-}
+/** One listener serves every icon, so that they all change theme in the same render. */
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
 
 export function useThemeColors(): ThemeColors {
-  return useSyncExternalStore(subscribeToAppearance, getThemeColors);
+  return useAppearance().colorScheme === "dark" ? THEME_COLORS.dark : THEME_COLORS.light;
 }

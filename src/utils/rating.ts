@@ -9,5 +9,5 @@ export function formatRating(average: number): string {
 
 export function formatRatingSummary(average: number, count: number): string {
   if (count === 0) return "No ratings yet";
-  return `Rated ${formatRating(average)}, ${formatCount(count, "review")}`;
+  return `${formatRating(average)} stars, ${formatCount(count, "review")}`;
 }

@@ -131,7 +131,9 @@ test("Messages lists chats with unread counts until they are read", async ({ ser
     /Nice roses/,
     /See you at five/,
   ]);
-  await page.getByRole("button", { name: `Ben, ${loan.tool.name}, 2 unread` }).click();
+  await page
+    .getByRole("button", { name: new RegExp(`^Ben .*${loan.tool.name}.* 2 unread$`) })
+    .click();
   await expect(getText(page, "It's charged")).toBeVisible();
   await getButton(page, "Back").click();
   await getButton(page, "Back").click();
@@ -216,7 +218,7 @@ test("a chat that was only seen in the list takes messages offline", async ({
   const { ana, ben, ref } = await createDirectChat(server);
   await writeMessage(server, ref, ben, "Come any time");
   const page = await openApp(ana, { path: "/messages" });
-  const row = page.getByRole("button", { name: "Ben, 1 unread" });
+  const row = page.getByRole("button", { name: /^Ben .* 1 unread$/ });
   await expect(row).toBeVisible();
   await setOffline(page, true);
 

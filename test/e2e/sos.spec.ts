@@ -45,7 +45,7 @@ test("a neighbor replies to an SOS in a private chat", async ({ server, openApp 
 
   const authorPage = await openApp(author, { path: "/sos" });
   await expect(getText(authorPage, /^1\s*reply$/)).toBeVisible();
-  await authorPage.getByRole("button", { name: /^Ben, 1 unread, I have one/ }).click();
+  await authorPage.getByRole("button", { name: /^Ben .*I have one.* 1 unread$/ }).click();
   await expect(getField(authorPage, "Message")).toBeVisible();
 });
 

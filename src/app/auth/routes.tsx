@@ -40,7 +40,7 @@ export const authScreensByStatus = {
     </Stack.Group>
   ),
   inactive: (
-    <Stack.Group>
+    <Stack.Group navigationKey="inactive">
       <Stack.Screen name="Inactive" component={InactiveScreen} options={WORDMARK_HEADER} />
       {deleteAccountScreen}
     </Stack.Group>

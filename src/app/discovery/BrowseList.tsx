@@ -9,6 +9,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import type { NearbyToolsResult } from "@/hooks/discovery/useNearbyTools";
 import { useOrigin } from "@/hooks/discovery/useOrigin";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { usePreferences } from "@/hooks/usePreferences";
 
@@ -28,6 +29,7 @@ interface BrowseListProps extends PropsWithChildren {
 export function BrowseList({ query, category, onPressTool, children }: BrowseListProps) {
   const { distanceUnit, distanceOrigin } = usePreferences().preferences;
   const { refreshPosition } = useOrigin();
+  const { member } = useCurrentMember();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && (query.isSynced || query.hasFailed || !isOnline)) setIsRefreshing(false);
@@ -42,7 +44,9 @@ export function BrowseList({ query, category, onPressTool, children }: BrowseLis
     <ToolGrid
       query={query}
       emptyState={<NoToolsNearby category={category} />}
-      getDistanceLabel={({ distanceKm }) => formatDistance(distanceKm, distanceUnit)}
+      getDistanceLabel={({ ownerId, distanceKm }) =>
+        ownerId === member.id ? "Yours" : formatDistance(distanceKm, distanceUnit)
+      }
       onPressTool={onPressTool}
       refreshing={isRefreshing}
       onRefresh={refreshList}

@@ -59,6 +59,7 @@ export function SearchScreen() {
             value={zipText}
             onChangeText={(value) => setZipText(value.replace(/\D/g, "").slice(0, ZIP_LENGTH))}
             inputMode="numeric"
+            returnKeyType="done"
             autoComplete="postal-code"
             autoFocus
           />

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
 
-import { Badge } from "@/components/ui/Badge";
+import { Badge, formatBadgeCount } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -28,21 +28,27 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <Touchable
         role="tab"
         aria-selected={isSelected}
-        aria-label={badgeCount > 0 ? `${name}, ${badgeCount} waiting for you` : name}
+        aria-label={
+          badgeCount > 0 ? `${name}, ${formatBadgeCount(badgeCount)} waiting for you` : name
+        }
         onPress={() => navigation.navigate(name)}
         className="min-h-16 flex-1 items-center justify-center gap-0.5"
       >
-        <View>
-          <Icon
-            name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-            size={24}
-            color={color}
-          />
-          <Badge count={badgeCount} className="absolute -top-1.5 left-4" />
-        </View>
-        <Text variant="captionStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        <Icon
+          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={24}
+          color={color}
+        />
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          adjustsFontSizeToFit
+        >
           {name}
         </Text>
+        <Badge count={badgeCount} className="absolute left-1/2 top-1 ml-1" />
       </Touchable>
     );
   }

@@ -6,6 +6,14 @@ import type { RootRoutes } from "./stack";
 
 type LinkState = ReturnType<typeof linking.getStateFromPath>;
 
+const VISITOR_ROUTE_NAMES = ["SignIn", "SignUp"];
+
+/** The first route of every link's state is `Tabs`, which opens after sign-in anyway. */
+function opensMemberScreen(state: LinkState): boolean {
+  const route = state?.routes[1];
+  return route !== undefined && !VISITOR_ROUTE_NAMES.includes(route.name);
+}
+
 /** `linking`, with a link to a members' screen held back until `isMember` becomes true. */
 export function useDeferredLinking(
   navigationRef: NavigationContainerRefWithCurrent<RootRoutes>,
@@ -18,17 +26,16 @@ export function useDeferredLinking(
     const state = deferredStateRef.current;
     if (!isMember || !state) return;
     deferredStateRef.current = undefined;
-    const routeNames = navigationRef.getRootState()?.routeNames ?? [];
-    if (state.routes.every(({ name }) => routeNames.includes(name))) navigationRef.resetRoot(state);
+    navigationRef.resetRoot(state);
   }, [isMember, navigationRef]);
 
   return {
     ...linking,
     getStateFromPath(path, options) {
       const state = linking.getStateFromPath(path, options);
-      const isAboveTabs = state !== undefined && state.routes.length > 1;
-      if (!isMember && isAboveTabs) deferredStateRef.current = state;
-      return state;
+      if (isMember || !opensMemberScreen(state)) return state;
+      deferredStateRef.current = state;
+      return undefined;
     },
   };
 }

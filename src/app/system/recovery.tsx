@@ -1,13 +1,13 @@
 import type { FallbackProps } from "react-error-boundary";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
 
 /** Replaces the navigator after a render error. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   return (
-    <View className="flex-1 justify-center bg-background">
+    <Screen contentClassName="justify-center p-4">
       <EmptyState
         illustration="error"
         title="Something broke"
@@ -15,6 +15,6 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
       >
         <Button label="Restart Overfence" onPress={resetErrorBoundary} />
       </EmptyState>
-    </View>
+    </Screen>
   );
 }

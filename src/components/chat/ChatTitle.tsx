@@ -5,7 +5,7 @@ import { Touchable } from "../ui/Touchable";
 export function ChatTitle({ name, onPress }: { name: string; onPress: () => void }) {
   return (
     <Touchable
-      aria-label={`${name}, view profile`}
+      accessibilityHint="Opens their profile"
       onPress={onPress}
       className="shrink flex-row items-center gap-2"
     >

@@ -1,4 +1,3 @@
-import { compact } from "es-toolkit";
 import { View } from "react-native";
 
 import type { ConversationSummary } from "@domain/chat/summary";
@@ -30,17 +29,7 @@ export function ConversationRow({ summary, now, onPress }: ConversationRowProps)
     lastMessage && `${lastMessage.senderId === otherId ? "" : "You: "}${lastMessage.text}`;
 
   return (
-    <Touchable
-      aria-label={compact([
-        otherName,
-        subject?.title,
-        isUnread && `${unreadCount} unread`,
-        preview,
-        time,
-      ]).join(", ")}
-      onPress={onPress}
-      className="flex-row items-center gap-3 py-2.5"
-    >
+    <Touchable onPress={onPress} className="flex-row items-center gap-3 py-2.5">
       <Avatar name={otherName} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
@@ -73,7 +62,11 @@ export function ConversationRow({ summary, now, onPress }: ConversationRowProps)
           >
             {preview}
           </Text>
-          <Badge count={unreadCount} />
+          {isUnread && (
+            <View role="img" aria-label={`${unreadCount} unread`}>
+              <Badge count={unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ComponentType } from "react";
 import { View } from "react-native";
 
@@ -7,6 +8,7 @@ import { STATUS_LABELS } from "@domain/tools/labels";
 import { getPickupPoint } from "@domain/tools/tool";
 
 import type { MapViewProps } from "@/types/adapters";
+import { formatRatingSummary } from "@/utils/rating";
 
 import { Photo } from "../ui/Photo";
 import { Text } from "../ui/Text";
@@ -25,9 +27,16 @@ interface SearchResultRowProps {
 export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: SearchResultRowProps) {
   const point = getPickupPoint(tool);
   const distance = formatDistance(tool.distanceKm, distanceUnit);
+  const labels = [
+    tool.name,
+    STATUS_LABELS[tool.status],
+    tool.ownerRatingCount > 0 && formatRatingSummary(tool.ownerRatingAvg, tool.ownerRatingCount),
+    distance,
+    `zip ${tool.zip}`,
+  ];
   return (
     <Touchable
-      aria-label={`${tool.name}, ${STATUS_LABELS[tool.status]}, ${distance}, zip code ${tool.zip}`}
+      aria-label={compact(labels).join(", ")}
       onPress={() => onPress()}
       className="mb-3 min-h-28 flex-row overflow-hidden rounded-2xl border border-border bg-surface"
     >
@@ -36,10 +45,10 @@ export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: Search
         <Text variant="label" numberOfLines={2}>
           {tool.name}
         </Text>
+        <ToolBadges tool={tool} />
         <Text variant="caption" color="muted">
           {distance} · Zip&nbsp;{tool.zip}
         </Text>
-        <ToolBadges tool={tool} />
       </View>
       <View className="w-[24%] overflow-hidden border-l border-border bg-subtle">
         <MapView

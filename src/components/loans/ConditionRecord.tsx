@@ -11,11 +11,14 @@ import {
 
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { Banner } from "../ui/Banner";
+import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 
 const STAGE_LABELS = { pickup: "Pickup", return: "Return" };
+/** By the number of photos across the card. */
+const PHOTO_HEIGHT_CLASSES: Record<number, string> = { 1: "h-56", 2: "h-32", 4: "h-20" };
 
 interface ConditionRecordProps {
   loan: Loan;
@@ -37,19 +40,17 @@ function MissingParts({ parts }: { parts: string[] }) {
   );
 }
 
-function StageRecord({ loan, viewerId, stage }: StageProps) {
+function StagePhotos({ loan, viewerId, stage }: StageProps) {
   const record = loan[`${stage}Record`];
   if (!record) return null;
   const urls = loan[`${stage}Photos`];
-  const note = loan[`${stage}Note`];
-  const presentParts = difference(loan.toolParts, record.missingParts);
-  const heightClass = loan.returnRecord ? "h-24" : "h-36";
+  const columnCount = (loan.returnRecord ? 2 : 1) * Math.min(urls.length, 2);
 
   return (
-    <View className="flex-1 gap-2 rounded-2xl border border-border bg-surface p-2.5">
+    <View className="flex-1 gap-2">
       <View>
         <Text variant="bodyStrong">{STAGE_LABELS[stage]}</Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" numberOfLines={1}>
           {getPartyLabel(loan, record.recordedBy, viewerId)}
         </Text>
         <Text variant="caption" color="muted">
@@ -59,21 +60,36 @@ function StageRecord({ loan, viewerId, stage }: StageProps) {
       <PhotoStrip
         urls={urls}
         label={`${STAGE_LABELS[stage]} photo`}
-        photoClassName={`grow basis-2/5 ${heightClass}`}
+        photoClassName={`grow basis-2/5 ${PHOTO_HEIGHT_CLASSES[columnCount]}`}
       />
+      <View className="flex-row flex-wrap gap-1.5">
+        {loan[`${stage}ConfirmedBy`].length === loan.participantIds.length ? (
+          <Pill label="Confirmed" tone="success" icon="checkmark-done" />
+        ) : (
+          <Pill label="Unconfirmed" />
+        )}
+        {record.hasProblem && <Pill label="Problem" tone="warning" icon="warning-outline" />}
+      </View>
+    </View>
+  );
+}
+
+function StageNotes({ loan, stage }: StageProps) {
+  const record = loan[`${stage}Record`];
+  const note = loan[`${stage}Note`];
+  if (!record || (note === "" && loan.toolParts.length === 0)) return null;
+  const presentParts = difference(loan.toolParts, record.missingParts);
+
+  return (
+    <View className="gap-1 border-t border-border pt-3">
+      <Text variant="label">At {stage}</Text>
       {note !== "" && <Text variant="small">{note}</Text>}
       {presentParts.length > 0 && (
-        <Text variant="caption" color="muted">
+        <Text variant="small" color="muted">
           Checked: {presentParts.join(", ")}
         </Text>
       )}
       <MissingParts parts={record.missingParts} />
-      {record.hasProblem && <Pill label="Problem" tone="warning" icon="warning-outline" />}
-      {loan[`${stage}ConfirmedBy`].length === loan.participantIds.length ? (
-        <Pill label="Confirmed" tone="success" icon="checkmark-done" />
-      ) : (
-        <Pill label="Unconfirmed" />
-      )}
     </View>
   );
 }
@@ -106,11 +122,16 @@ export function ConditionRecord(props: ConditionRecordProps) {
 
   return (
     <Section title="Condition">
-      <View className="flex-row gap-2">
+      <Card>
+        <View className="flex-row gap-3">
+          {stages.map((stage) => (
+            <StagePhotos key={stage} stage={stage} {...props} />
+          ))}
+        </View>
         {stages.map((stage) => (
-          <StageRecord key={stage} stage={stage} {...props} />
+          <StageNotes key={stage} stage={stage} {...props} />
         ))}
-      </View>
+      </Card>
       {stages.map((stage) => (
         <StageObjection key={stage} stage={stage} {...props} />
       ))}

@@ -50,6 +50,7 @@ export function LoanProgress({ state }: { state: LoanState }) {
               variant={index === doneCount ? "captionStrong" : "caption"}
               color={index === doneCount ? "foreground" : "muted"}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
               adjustsFontSizeToFit
             >
               {label}

@@ -33,26 +33,26 @@ export function ToolCard({ tool, distanceLabel, isOwnerHidden = false, onPress }
     <Touchable
       aria-label={compact(labels).join(", ")}
       onPress={() => onPress()}
-      className="grow overflow-hidden rounded-2xl border border-border bg-surface"
+      className="grow gap-0.5 overflow-hidden rounded-2xl border border-border bg-surface pb-2.5"
     >
-      <Photo url={tool.photoUrls[0]} className="h-40" />
-      <View className="absolute inset-x-1.5 top-1.5 flex-row-reverse flex-wrap justify-between gap-1">
-        <ToolStatusPill status={tool.status} />
+      <Photo url={tool.photoUrls[0]} className="aspect-square w-full" />
+      <Text variant="label" numberOfLines={2} className="mx-3 mt-2">
+        {tool.name}
+      </Text>
+      <View className="absolute aspect-square w-full justify-between p-1.5">
+        <View className="self-end">
+          <ToolStatusPill status={tool.status} />
+        </View>
         {distanceLabel !== undefined && <Pill label={distanceLabel} tone="overlay" />}
       </View>
-      <View className="gap-0.5 px-3 py-2.5">
-        <Text variant="label" numberOfLines={2}>
-          {tool.name}
-        </Text>
-        {!isOwnerHidden && (
-          <>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {tool.ownerName}
-            </Text>
-            <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
-          </>
-        )}
-      </View>
+      {!isOwnerHidden && (
+        <View className="gap-0.5 px-3">
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {tool.ownerName}
+          </Text>
+          <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
+        </View>
+      )}
     </Touchable>
   );
 }

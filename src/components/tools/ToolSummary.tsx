@@ -18,7 +18,7 @@ interface ToolSummaryProps extends PropsWithChildren {
 export function ToolSummary({ name, photoUrl, onPress, children }: ToolSummaryProps) {
   const content = (
     <>
-      <Photo url={photoUrl} className="size-20 rounded-xl" />
+      <Photo url={photoUrl} className="size-20 self-start rounded-xl" />
       <View className="flex-1 gap-1">
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}

@@ -4,13 +4,17 @@ import { Text } from "./Text";
 
 const MAX_SHOWN_COUNT = 9;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 /** A red count, hidden at zero. Its parent's accessible label should state the count. */
 export function Badge({ count, className = "" }: { count: number; className?: string }) {
   if (count === 0) return null;
   return (
     <View className={`min-w-[18px] items-center rounded-full bg-danger px-1 ${className}`}>
       <Text variant="captionStrong" color="on-danger" maxFontSizeMultiplier={1.3}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

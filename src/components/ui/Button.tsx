@@ -12,6 +12,9 @@ const VARIANTS = {
   dangerText: { classes: "", color: "danger" },
 } as const;
 
+/** A disabled button stays legible, since its label often says what is missing. */
+const DISABLED_STYLE = { classes: "bg-subtle", color: "muted" } as const;
+
 const SIZE_CLASSES = { large: "min-h-14 px-5", small: "px-3" };
 
 export interface ButtonProps {
@@ -38,7 +41,7 @@ export function Button({
   accessibilityLabel = label,
   className = "",
 }: ButtonProps) {
-  const { classes, color } = VARIANTS[variant];
+  const { classes, color } = isDisabled ? DISABLED_STYLE : VARIANTS[variant];
   const isLarge = size === "large";
   return (
     <Touchable

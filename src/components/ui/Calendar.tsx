@@ -39,8 +39,8 @@ export function Calendar({
   }
 
   return (
-    // The negative margin keeps each day 44 points wide on a 320-point screen.
-    <View className="-mx-2.5 gap-0.5">
+    // On a narrow screen it extends into the gutters, so that each day is 44 points wide.
+    <View className="w-full min-w-[308px] gap-0.5 self-center">
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-back"

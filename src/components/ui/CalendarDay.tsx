@@ -29,10 +29,10 @@ export function CalendarDay({
   ];
   const rangeClasses = [
     isSelected && "bg-primary-soft",
-    date === startDate && "rounded-l-full",
-    date === endDate && "rounded-r-full",
+    date === startDate && "rounded-l-xl",
+    date === endDate && "rounded-r-xl",
   ];
-  const restingClass = isUnavailable ? "bg-warning-soft" : "";
+  const restingClass = isUnavailable ? "mx-px bg-warning-soft" : "";
   const restingColor = isUnavailable ? "warning" : "foreground";
 
   return (
@@ -44,7 +44,7 @@ export function CalendarDay({
       className={`flex-1 active:opacity-70 ${isOutOfBounds ? "opacity-30" : ""} ${rangeClasses.filter(Boolean).join(" ")}`}
     >
       <View
-        className={`min-h-11 items-center justify-center rounded-full ${isEndpoint ? "bg-primary" : restingClass}`}
+        className={`min-h-11 items-center justify-center rounded-xl ${isEndpoint ? "bg-primary" : restingClass}`}
       >
         <Text
           variant={isSelected ? "label" : "small"}

@@ -1,4 +1,5 @@
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, type ButtonProps } from "./Button";
 import { FieldError } from "./FieldError";
@@ -22,9 +23,13 @@ export function Dialog({
   children,
   ...overlayProps
 }: DialogProps) {
+  const insets = useSafeAreaInsets();
   return (
     <Overlay {...overlayProps} className="items-center justify-center px-5 pb-4">
-      <View className="w-full max-w-[360px] shrink rounded-3xl bg-surface">
+      <View
+        className="w-full max-w-[360px] shrink overflow-hidden rounded-3xl border border-border bg-surface"
+        style={{ marginBottom: insets.bottom }}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5 pb-3">
           <Text role="heading" variant="bar" className="text-center">
             {overlayProps.title}

@@ -1,6 +1,6 @@
 import type { ColorToken } from "@/constants/theme";
 
-import { Badge } from "./Badge";
+import { Badge, formatBadgeCount } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -25,10 +25,10 @@ export function IconButton({
 }: IconButtonProps) {
   return (
     <Touchable
-      aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+      aria-label={unreadCount > 0 ? `${label}, ${formatBadgeCount(unreadCount)} unread` : label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`items-center justify-center rounded-full ${className}`}
+      className={`items-center justify-center rounded-full ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       <Icon name={icon} size={24} color={color} />
       <Badge count={unreadCount} className="absolute right-0.5 top-0.5" />

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { Modal, Pressable, View } from "react-native";
+import { Keyboard, Modal, Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -41,7 +41,7 @@ export function Overlay({
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
             className="absolute inset-0 bg-scrim/60 outline-none"
           />
           {children}

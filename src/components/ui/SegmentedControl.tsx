@@ -17,7 +17,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="tablist" className="flex-row rounded-2xl bg-subtle p-1">
+    <View role="tablist" className="flex-row flex-wrap rounded-2xl bg-subtle p-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? "foreground" : "muted";
