@@ -8,7 +8,6 @@ import { HistoryStatus } from "@/components/chat/HistoryStatus";
 import { Timeline } from "@/components/chat/Timeline";
 import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { OutboxStatus } from "@/components/ui/OutboxStatus";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useBottomInset } from "@/components/ui/useBottomInset";
 import { useContactStatus } from "@/hooks/chat/useConversation";
@@ -17,8 +16,9 @@ import { useMessageDraft } from "@/hooks/chat/useMessageDraft";
 import { useTimeline } from "@/hooks/chat/useTimeline";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
-import { useOutbox, useOutboxState } from "@/hooks/useOutbox";
+import { useOutboxState } from "@/hooks/useOutbox";
 
+import { UnsentItemStatus } from "../system/UnsentItemStatus";
 import { PushPermissionPrompt } from "./PushPermissionPrompt";
 
 const READ_ONLY_MESSAGES = {
@@ -31,7 +31,6 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
   const now = useNow();
   const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
-  const outbox = useOutbox();
   const outboxItems = useOutboxState("items");
   const contactStatus = useContactStatus(otherId);
   const draft = useMessageDraft(conversation.ref);
@@ -46,13 +45,7 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
     const item = outboxItems.find(({ id }) => id === messageId);
     if (item?.kind !== "message") return null;
     return (
-      <OutboxStatus
-        item={item}
-        isOnline={isOnline}
-        onRetry={() => outbox.retryItem(item.id)}
-        onDiscard={() => outbox.discardItem(item.id)}
-        onEdit={canWrite ? () => draft.editMessage(item) : undefined}
-      />
+      <UnsentItemStatus item={item} onEdit={canWrite ? () => draft.editMessage(item) : undefined} />
     );
   }
 

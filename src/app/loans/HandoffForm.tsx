@@ -90,6 +90,7 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
           <Button
             label={isObjection ? "Confirm with a problem" : `Confirm ${target.stage}`}
             isLoading={isSubmitting}
+            isDisabled={photoDraft.isPicking}
             onPress={submit}
           />
         </>

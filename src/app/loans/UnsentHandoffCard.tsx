@@ -1,20 +1,21 @@
+import { useMutation } from "@tanstack/react-query";
+
 import { handoffStageSchema, type Loan } from "@domain/loans/loan";
 import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { Card } from "@/components/ui/Card";
-import { OutboxStatus } from "@/components/ui/OutboxStatus";
 import { Text } from "@/components/ui/Text";
-import { useHandoffDraft } from "@/hooks/loans/useHandoffDraft";
+import { useReplaceHandoffDraft } from "@/hooks/loans/useHandoffDraft";
 import { useLoanViewer } from "@/hooks/loans/useLoanViewer";
 import { useUnsentPhotoUris } from "@/hooks/loans/useUnsentLoanItems";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOutbox } from "@/hooks/useOutbox";
-import { handoffFieldsSchema, type HandoffTarget } from "@/types/handoff";
+import { handoffFieldsSchema, type HandoffFields, type HandoffTarget } from "@/types/handoff";
 import type { CommandItem } from "@/types/outbox";
 import { showErrorToast } from "@/utils/toast";
 
 import { useAppNavigation } from "../navigation/stack";
+import { UnsentItemStatus } from "../system/UnsentItemStatus";
 
 /** A handoff record or confirmation that is still in the outbox. */
 export function UnsentHandoffCard({ loan, item }: { loan: Loan; item: CommandItem }) {
@@ -25,18 +26,22 @@ export function UnsentHandoffCard({ loan, item }: { loan: Loan; item: CommandIte
 
   const navigation = useAppNavigation();
   const outbox = useOutbox();
-  const isOnline = useIsOnline();
   const { actions } = useLoanViewer(loan);
-  const { photoDraft, storeFields } = useHandoffDraft(target);
+  const replaceDraft = useReplaceHandoffDraft(target);
   const photoUris = useUnsentPhotoUris(item);
-  const isEditable =
-    fields && photoUris && actions.has(STAGE_ACTIONS[stage][isRecord ? "record" : "confirm"]);
+  const isEditable = fields && actions.has(STAGE_ACTIONS[stage][isRecord ? "record" : "confirm"]);
 
-  async function moveItemToForm(uris: string[]) {
-    await photoDraft.addFiles(uris);
-    storeFields(fields);
-    await outbox.discardItem(item.id);
-    navigation.navigate("Handoff", target);
+  const moveToForm = useMutation({
+    async mutationFn(draft: { fields: HandoffFields; photoUris: string[] }) {
+      await replaceDraft(draft.fields, draft.photoUris);
+      await outbox.discardItem(item.id);
+      navigation.navigate("Handoff", target);
+    },
+    onError: showErrorToast,
+  });
+
+  function editItem() {
+    if (fields && photoUris && !moveToForm.isPending) moveToForm.mutate({ fields, photoUris });
   }
 
   return (
@@ -44,13 +49,7 @@ export function UnsentHandoffCard({ loan, item }: { loan: Loan; item: CommandIte
       <Text variant="bodyStrong">{item.title}</Text>
       {photoUris && photoUris.length > 0 && <PhotoStrip urls={photoUris} label="Unsent photo" />}
       {fields && fields.note !== "" && <Text variant="small">{fields.note}</Text>}
-      <OutboxStatus
-        item={item}
-        isOnline={isOnline}
-        onRetry={() => outbox.retryItem(item.id)}
-        onDiscard={() => outbox.discardItem(item.id)}
-        onEdit={isEditable ? () => moveItemToForm(photoUris).catch(showErrorToast) : undefined}
-      />
+      <UnsentItemStatus item={item} onEdit={isEditable ? editItem : undefined} />
     </Card>
   );
 }

@@ -2,18 +2,14 @@ import { formatDateRange } from "@domain/common/dates";
 
 import { ToolSummary } from "@/components/tools/ToolSummary";
 import { Card } from "@/components/ui/Card";
-import { OutboxStatus } from "@/components/ui/OutboxStatus";
 import { Text } from "@/components/ui/Text";
 import type { UnsentRequest } from "@/hooks/loans/useUnsentLoanItems";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { useOutbox } from "@/hooks/useOutbox";
 
 import { useAppNavigation } from "../navigation/stack";
+import { UnsentItemStatus } from "../system/UnsentItemStatus";
 
 export function UnsentRequestCard({ item, input }: UnsentRequest) {
   const navigation = useAppNavigation();
-  const outbox = useOutbox();
-  const isOnline = useIsOnline();
   const { toolId, ...initialValues } = input;
 
   return (
@@ -24,11 +20,8 @@ export function UnsentRequestCard({ item, input }: UnsentRequest) {
         </Text>
       </ToolSummary>
       {input.message !== "" && <Text variant="small">{input.message}</Text>}
-      <OutboxStatus
+      <UnsentItemStatus
         item={item}
-        isOnline={isOnline}
-        onRetry={() => outbox.retryItem(item.id)}
-        onDiscard={() => outbox.discardItem(item.id)}
         onEdit={() =>
           navigation.navigate("RequestForm", { toolId, initialValues, replacedItemId: item.id })
         }

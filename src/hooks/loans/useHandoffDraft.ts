@@ -1,15 +1,22 @@
 import { LIMITS } from "@domain/limits";
 
-import { handoffFieldsSchema, type HandoffTarget } from "@/types/handoff";
+import { useSession } from "@/context/SessionContext";
+import { PhotoDraft } from "@/services/photos/photoDraft";
+import { handoffFieldsSchema, type HandoffFields, type HandoffTarget } from "@/types/handoff";
 
+import { useAdapters } from "../useAdapters";
 import { usePhotoDraft } from "../usePhotoDraft";
 import { useStoredState } from "../useStoredState";
 
-/** The photos and fields of a handoff form. They survive the app being ended. */
-export function useHandoffDraft({ loanId, stage, mode }: HandoffTarget) {
-  const key = `handoff-${loanId}-${stage}-${mode}`;
-  const photoDraft = usePhotoDraft({ key, maxCount: LIMITS.handoffPhotoMaxCount });
-  const [storedFields, storeFields] = useStoredState(key, handoffFieldsSchema);
+function getDraftOptions({ loanId, stage, mode }: HandoffTarget) {
+  return { key: `handoff-${loanId}-${stage}-${mode}`, maxCount: LIMITS.handoffPhotoMaxCount };
+}
+
+/** The photos and fields of a handoff form, which survive a restart. */
+export function useHandoffDraft(target: HandoffTarget) {
+  const options = getDraftOptions(target);
+  const photoDraft = usePhotoDraft(options);
+  const [storedFields, storeFields] = useStoredState(options.key, handoffFieldsSchema);
 
   async function clearDraft() {
     storeFields(undefined);
@@ -17,4 +24,19 @@ export function useHandoffDraft({ loanId, stage, mode }: HandoffTarget) {
   }
 
   return { photoDraft, storedFields, storeFields, clearDraft };
+}
+
+/** Returns a function that replaces the stored draft of `target`, whose form must be closed. */
+export function useReplaceHandoffDraft(target: HandoffTarget) {
+  const adapters = useAdapters();
+  const session = useSession();
+  const options = getDraftOptions(target);
+  const [, storeFields] = useStoredState(options.key, handoffFieldsSchema);
+
+  return async function replaceDraft(fields: HandoffFields, photoUris: string[]) {
+    const photoDraft = new PhotoDraft(adapters, session, options);
+    await photoDraft.clear();
+    await photoDraft.addFiles(photoUris);
+    storeFields(fields);
+  };
 }

@@ -1,20 +1,14 @@
-import { NavigationContainerRefContext, useLinkTo } from "@react-navigation/native";
-import { use, useEffect, useEffectEvent, useState } from "react";
+import { useLinkTo } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
 
 import { createLink } from "@domain/common/links";
 
 import { useSession } from "@/context/SessionContext";
 import { useAdapters } from "@/hooks/useAdapters";
+import { useIsNavigationReady } from "@/hooks/useIsNavigationReady";
 import type { PushTap } from "@/types/adapters";
 
 import { useOpenNotice } from "./useNotices";
-
-function useIsNavigationReady(): boolean {
-  const container = use(NavigationContainerRefContext);
-  const [isReady, setIsReady] = useState(() => container?.isReady() ?? false);
-  useEffect(() => container?.addListener("ready", () => setIsReady(true)), [container]);
-  return isReady;
-}
 
 /** Opens the screen of each tapped push that was sent to the signed-in member. */
 export function usePushTaps(): void {

@@ -89,7 +89,7 @@ test("an offline handoff survives restarts as a draft and in the outbox", async 
   });
 });
 
-test("a queued confirmation of replaced photos is rejected and keeps its note and photo", async ({
+test("a queued confirmation of replaced photos is rejected and keeps its note and photos", async ({
   server,
   openApp,
 }) => {
@@ -97,7 +97,7 @@ test("a queued confirmation of replaced photos is rejected and keeps its note an
   await recordHandoff(server, loan, loan.lender, "pickup");
   const page = await openLoan(openApp, loan, loan.borrower);
   await page.getByRole("button", { name: /^Problem/ }).click();
-  await takePhoto(page);
+  for (const photoNumber of [1, 2, 3]) await takePhoto(page, photoNumber);
   await getField(page, "What's the problem?").fill("The cord is frayed.");
   await setOffline(page, true);
   await getButton(page, "Confirm with a problem").click();
@@ -109,5 +109,22 @@ test("a queued confirmation of replaced photos is rejected and keeps its note an
   await getButton(page, "Edit").click();
 
   await expect(getField(page, "What's the problem?")).toHaveValue("The cord is frayed.");
+  await expect(page.getByRole("button", { name: /^Photo \d$/ })).toHaveCount(3);
+});
+
+test("a handoff form reopens after the app is killed with the camera open", async ({
+  server,
+  openApp,
+}) => {
+  const loan = await createLoan(server, { state: "approved" });
+  const page = await openLoan(openApp, loan, loan.lender);
+  await getButton(page, "Record pickup").click();
+  await getField(page, "Note (optional)").fill("Scratch on the left side.");
+  await takePhoto(page);
+  await Promise.all([page.waitForEvent("filechooser"), getButton(page, "Take photo").click()]);
+
+  await page.goto("/");
+
+  await expect(getField(page, "Note (optional)")).toHaveValue("Scratch on the left side.");
   await expect(getButton(page, "Photo 1")).toBeVisible();
 });

@@ -46,13 +46,14 @@ function AddToolForm({ initialValues, onRestart, onFinish }: AddToolFormProps) {
           label="Save and add another"
           variant="secondary"
           size="small"
-          isDisabled={editor.form.isSubmitting}
+          isDisabled={editor.form.isSubmitting || editor.photoDraft.isPicking}
           onPress={() => saveTool({ addAnother: true })}
           className="shrink"
         />
         <Button
           label="Save"
           isLoading={editor.form.isSubmitting}
+          isDisabled={editor.photoDraft.isPicking}
           onPress={() => saveTool({ addAnother: false })}
           className="grow"
         />

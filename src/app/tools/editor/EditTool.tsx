@@ -45,7 +45,12 @@ function EditToolForm({ tool, pickupDirections, onReload }: EditToolFormProps) {
   return (
     <>
       <ToolForm editor={editor} tool={tool} onDiscarded={() => setIsFinished(true)}>
-        <Button label="Save" isLoading={editor.form.isSubmitting} onPress={editor.form.submit} />
+        <Button
+          label="Save"
+          isLoading={editor.form.isSubmitting}
+          isDisabled={editor.photoDraft.isPicking}
+          onPress={editor.form.submit}
+        />
       </ToolForm>
       <DiscardChangesGuard
         hasChanges={editor.hasChanges && !isFinished}
