@@ -11,7 +11,6 @@ export const neighborSchema = z.object({
   lastToolName: z.string(),
   lastLoanAt: timestampSchema,
 });
-export type Neighbor = z.infer<typeof neighborSchema>;
 
 export function getNeighborsPath(uid: string): string {
   return `${getMemberPath(uid)}/neighbors`;

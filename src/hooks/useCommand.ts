@@ -6,12 +6,15 @@ import type { CommandInput, CommandName, CommandResult } from "@domain/commands"
 
 import { useServices } from "@/context/ServicesContext";
 import { SessionContext } from "@/context/SessionContext";
+import { getErrorMessage } from "@/utils/errors";
 
 const unconfirmedCallSchema = z.object({ id: z.string(), inputJson: z.string() });
 
 interface CommandOptions {
   /** Keeps the unconfirmed id across a restart, for a form whose draft survives one. */
   storageKey?: string;
+  /** Unlike a callback passed to `mutate`, this also runs after the caller has unmounted. */
+  onError?: (error: Error) => void;
 }
 
 /**
@@ -25,7 +28,7 @@ export function useCommand<Name extends CommandName>(command: Name, options: Com
   const storageKey = `commands/${options.storageKey}`;
   const unconfirmedCall = useRef<z.infer<typeof unconfirmedCallSchema>>(undefined);
 
-  return useMutation<CommandResult<Name>, Error, CommandInput<Name>>({
+  const mutation = useMutation<CommandResult<Name>, Error, CommandInput<Name>>({
     async mutationFn(input) {
       const inputJson = JSON.stringify(input);
       const lastCall = unconfirmedCall.current ?? storage?.read(storageKey, unconfirmedCallSchema);
@@ -38,5 +41,9 @@ export function useCommand<Name extends CommandName>(command: Name, options: Com
       await storage?.remove(storageKey);
       return result;
     },
+    onError: options.onError,
   });
+
+  const errorMessage = mutation.error ? getErrorMessage(mutation.error) : undefined;
+  return { ...mutation, errorMessage };
 }

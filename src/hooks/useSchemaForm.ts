@@ -1,10 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useRef } from "react";
 import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import type { z } from "zod";
 
 import { DomainError } from "@domain/common/errors";
 
 import { getErrorMessage } from "@/utils/errors";
+import { showErrorToast } from "@/utils/toast";
 
 interface SchemaFormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
@@ -14,7 +16,7 @@ interface SchemaFormOptions<Input, Output> {
 
 /**
  * A form validated by a domain schema. An error thrown by `onSubmit` appears on the field that it
- * names, or else as `submitError`. The typed values always stay.
+ * names, or else as `submitError`, or as a toast once the form has unmounted. Typed values stay.
  */
 export function useSchemaForm<Input extends FieldValues, Output>({
   schema,
@@ -23,19 +25,28 @@ export function useSchemaForm<Input extends FieldValues, Output>({
 }: SchemaFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting, isDirty } = form.formState;
+  const isMounted = useRef(false);
 
-  const submitValidValues = form.handleSubmit(async (values) => {
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  async function submitValues(values: Output) {
     try {
       await onSubmit(values);
     } catch (error) {
+      if (!isMounted.current) return showErrorToast(error);
       const field = error instanceof DomainError ? error.field : undefined;
       const target = field && field in form.getValues() ? (field as Path<Input>) : "root";
       form.setError(target, { message: getErrorMessage(error) }, { shouldFocus: true });
     }
-  });
+  }
 
   async function submit() {
-    if (!isSubmitting) await submitValidValues();
+    if (!isSubmitting) await form.handleSubmit(submitValues)();
   }
 
   return { ...form, submit, isSubmitting, isDirty, submitError: errors.root?.message };

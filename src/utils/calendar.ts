@@ -40,3 +40,8 @@ export function selectRangeDate(
   const isChoosingEnd = startDate !== undefined && endDate === undefined && date >= startDate;
   return isChoosingEnd ? { startDate, endDate: date } : { startDate: date };
 }
+
+/** A `startDate` without an `endDate` is a range of that one day. */
+export function completeRange({ startDate, endDate }: Partial<DateRange>): DateRange | null {
+  return startDate ? { startDate, endDate: endDate ?? startDate } : null;
+}

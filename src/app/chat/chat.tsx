@@ -3,9 +3,7 @@ import { useLayoutEffect } from "react";
 import { ChatSubjectBar } from "@/components/chat/ChatSubjectBar";
 import { ChatTitle } from "@/components/chat/ChatTitle";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Screen } from "@/components/ui/Screen";
+import { DocumentFallback } from "@/components/ui/DocumentFallback";
 import { useConversation } from "@/hooks/chat/useConversation";
 import { useNow } from "@/hooks/useNow";
 
@@ -34,23 +32,19 @@ export function ChatScreen({ navigation, route }: ScreenProps<"Chat">) {
 
   if (!conversation) {
     return (
-      <Screen>
-        {conversation === undefined ? (
-          <QueryFallback query={query} />
-        ) : (
-          <EmptyState
-            illustration="messages"
-            title="This chat isn't available"
-            message="The link may be old, or meant for another neighbor."
-          >
-            <Button
-              label="See your messages"
-              variant="secondary"
-              onPress={() => navigation.replace("Messages")}
-            />
-          </EmptyState>
-        )}
-      </Screen>
+      <DocumentFallback
+        query={query}
+        skeleton="rows"
+        illustration="messages"
+        title="This chat isn't available"
+        message="The link may be old, or meant for another neighbor."
+      >
+        <Button
+          label="See your messages"
+          variant="secondary"
+          onPress={() => navigation.replace("Messages")}
+        />
+      </DocumentFallback>
     );
   }
 

@@ -1,10 +1,10 @@
 import { ConversationRow } from "@/components/chat/ConversationRow";
-import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
 import { useConversations } from "@/hooks/chat/useConversations";
 import { useNow } from "@/hooks/useNow";
 
+import { BrowseToolsButton } from "../discovery/BrowseToolsButton";
 import type { ScreenProps } from "../navigation/stack";
 
 export function MessagesScreen({ navigation }: ScreenProps<"Messages">) {
@@ -28,10 +28,7 @@ export function MessagesScreen({ navigation }: ScreenProps<"Messages">) {
           title="No messages yet"
           message="Ask a neighbor about a tool, and your chat will show up here."
         >
-          <Button
-            label="Browse tools"
-            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
-          />
+          <BrowseToolsButton />
         </EmptyState>
       }
     />

@@ -6,10 +6,10 @@ import { useMarkAllNoticesRead, useNotices, useOpenNotice } from "@/hooks/notice
 import { useUnreadCounts } from "@/hooks/notices/useUnread";
 import { useNow } from "@/hooks/useNow";
 
-import type { ScreenProps } from "../navigation/stack";
+import { BrowseToolsButton } from "../discovery/BrowseToolsButton";
 import { PushPermissionPrompt } from "./PushPermissionPrompt";
 
-export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">) {
+export function NotificationsScreen() {
   const notices = useNotices();
   const now = useNow();
   const openNotice = useOpenNotice();
@@ -48,11 +48,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
           title="You're all caught up"
           message="Requests, reminders and calls for help from your neighbors will show up here."
         >
-          <Button
-            label="Browse tools"
-            variant="secondary"
-            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
-          />
+          <BrowseToolsButton />
         </EmptyState>
       }
     />

@@ -17,7 +17,7 @@ export function SaveSearchBanner({ text, tools }: { text: string; tools: Tool[] 
   const { member, account } = useCurrentMember();
   const { radiusKm, distanceUnit } = usePreferences().preferences;
   const savedSearch = findSavedSearch(useSavedSearches().data ?? [], text);
-  const addSavedSearch = useCommand("addSavedSearch");
+  const addSavedSearch = useCommand("addSavedSearch", { onError: showErrorToast });
   const nearbyTools = sortNearestFirst(tools, getHomePoint(account), radiusKm);
   if (nearbyTools.some(({ ownerId }) => ownerId !== member.id)) return null;
 
@@ -39,7 +39,7 @@ export function SaveSearchBanner({ text, tools }: { text: string; tools: Tool[] 
         variant="outline"
         size="small"
         isLoading={addSavedSearch.isPending}
-        onPress={() => addSavedSearch.mutate({ text, radiusKm }, { onError: showErrorToast })}
+        onPress={() => addSavedSearch.mutate({ text, radiusKm })}
       />
     </Banner>
   );

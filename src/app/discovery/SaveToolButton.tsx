@@ -7,14 +7,14 @@ import { showErrorToast, showToast } from "@/utils/toast";
 
 export function SaveToolButton({ tool }: { tool: Tool }) {
   const { data: savedTool } = useSavedTool(tool.id);
-  const addSavedTool = useCommand("addSavedTool");
+  const addSavedTool = useCommand("addSavedTool", { onError: showErrorToast });
   const { removeTool } = useSavedRemoval();
 
   function saveTool() {
     const body = tool.status === "onLoan" ? "We'll tell you when it's back." : undefined;
     addSavedTool.mutate(
       { toolId: tool.id },
-      { onSuccess: () => showToast("Saved to your Garage", { body }), onError: showErrorToast },
+      { onSuccess: () => showToast("Saved to your Garage", { body }) },
     );
   }
 

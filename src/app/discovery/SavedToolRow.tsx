@@ -26,7 +26,7 @@ const MISSING_TOOL_TITLES = {
 export function SavedToolRow({ savedTool: { id: toolId, isWaiting } }: { savedTool: SavedTool }) {
   const navigation = useAppNavigation();
   const { data: tool, status } = useTool(toolId);
-  const addSavedTool = useCommand("addSavedTool");
+  const addSavedTool = useCommand("addSavedTool", { onError: showErrorToast });
   const { removeTool } = useSavedRemoval();
   const isOnLoan = tool?.status === "onLoan";
 
@@ -62,7 +62,7 @@ export function SavedToolRow({ savedTool: { id: toolId, isWaiting } }: { savedTo
             variant="text"
             size="small"
             isLoading={addSavedTool.isPending}
-            onPress={() => addSavedTool.mutate({ toolId }, { onError: showErrorToast })}
+            onPress={() => addSavedTool.mutate({ toolId })}
           />
         )}
         <Button

@@ -19,12 +19,11 @@ import { Text } from "@/components/ui/Text";
 import { useTool } from "@/hooks/tools/useTools";
 import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
-import { getErrorMessage } from "@/utils/errors";
 
 export function ExtensionSheet({ loan, onClose }: { loan: Loan; onClose: () => void }) {
   const now = useNow();
   const { data: tool } = useTool(loan.toolId);
-  const { mutate, isPending, error } = useCommand("requestExtension");
+  const { mutate, isPending, errorMessage } = useCommand("requestExtension");
   const [endDate, setEndDate] = useState<LocalDate>();
 
   const maxDate = getMaxEndDate(loan.startDate);
@@ -32,7 +31,6 @@ export function ExtensionSheet({ loan, onClose }: { loan: Loan; onClose: () => v
   const unavailableRanges = tool ? getUnavailableRanges(omitBooking(tool, loan.id), now) : [];
   const hasOverlap =
     endDate !== undefined && !isRangeFree(unavailableRanges, getAddedDates(loan, endDate));
-  const commandError = error ? getErrorMessage(error) : undefined;
 
   return (
     <Sheet isVisible title="Ask for more time" onClose={onClose}>
@@ -47,7 +45,7 @@ export function ExtensionSheet({ loan, onClose }: { loan: Loan; onClose: () => v
         selection={{ startDate: endDate }}
         onPressDate={setEndDate}
       />
-      <FieldError message={hasOverlap ? DATES_UNAVAILABLE_MESSAGE : commandError} />
+      <FieldError message={hasOverlap ? DATES_UNAVAILABLE_MESSAGE : errorMessage} />
       <Button
         label={endDate ? `Ask to keep it until ${formatLocalDate(endDate)}` : "Choose a return day"}
         isDisabled={!endDate || hasOverlap}

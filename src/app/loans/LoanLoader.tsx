@@ -3,9 +3,7 @@ import { Fragment, type ReactNode } from "react";
 import type { Loan } from "@domain/loans/loan";
 
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Screen } from "@/components/ui/Screen";
+import { DocumentFallback } from "@/components/ui/DocumentFallback";
 import { useLoan } from "@/hooks/loans/useLoans";
 
 import { useAppNavigation } from "../navigation/stack";
@@ -23,22 +21,17 @@ export function LoanLoader({ loanId, children }: LoanLoaderProps) {
   if (query.data) return <Fragment key={loanId}>{children(query.data)}</Fragment>;
 
   return (
-    <Screen>
-      {query.data === null ? (
-        <EmptyState
-          illustration="requests"
-          title="We couldn't find that request"
-          message="Only the lender and the borrower can open it."
-        >
-          <Button
-            label="See your requests"
-            variant="secondary"
-            onPress={() => navigation.popTo("Tabs", { screen: "Requests" })}
-          />
-        </EmptyState>
-      ) : (
-        <QueryFallback query={query} skeleton="detail" />
-      )}
-    </Screen>
+    <DocumentFallback
+      query={query}
+      illustration="requests"
+      title="We couldn't find that request"
+      message="Only the lender and the borrower can open it."
+    >
+      <Button
+        label="See your requests"
+        variant="secondary"
+        onPress={() => navigation.popTo("Tabs", { screen: "Requests" })}
+      />
+    </DocumentFallback>
   );
 }

@@ -11,11 +11,10 @@ import { FieldError } from "@/components/ui/FieldError";
 import { Sheet } from "@/components/ui/Sheet";
 import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
-import { getErrorMessage } from "@/utils/errors";
 
 export function MeetingSheet({ loan, onClose }: { loan: Loan; onClose: () => void }) {
   const now = useNow();
-  const { mutate, isPending, error } = useCommand("proposeHandoffTime");
+  const { mutate, isPending, errorMessage } = useCommand("proposeHandoffTime");
   const [startsAt, setStartsAt] = useState<Date>();
   const stage = getNextStage(loan);
 
@@ -29,7 +28,7 @@ export function MeetingSheet({ loan, onClose }: { loan: Loan; onClose: () => voi
         value={startsAt}
         onChange={setStartsAt}
       />
-      {error && <FieldError message={getErrorMessage(error)} />}
+      <FieldError message={errorMessage} />
       <Button
         label={
           startsAt

@@ -4,17 +4,16 @@ import { getUnreadCount } from "@domain/chat/conversation";
 import type { Loan } from "@domain/loans/loan";
 
 import { TrustSummary } from "@/components/loans/TrustSummary";
-import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { RatingLabel } from "@/components/ui/RatingLabel";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { useMember } from "@/hooks/account/useMember";
 import { useLoanViewer } from "@/hooks/loans/useLoanViewer";
 
 import { useAppNavigation } from "../navigation/stack";
+import { MemberLink } from "../neighbors/MemberLink";
 
 /** The other party and the way to the chat. An incoming request adds their message and record. */
 export function OtherPartyCard({ loan }: { loan: Loan }) {
@@ -27,18 +26,9 @@ export function OtherPartyCard({ loan }: { loan: Loan }) {
   return (
     <Card>
       <View className="flex-row items-center gap-2">
-        <Touchable
-          onPress={() => navigation.navigate("Member", { memberId: otherParty.id })}
-          className="flex-1 flex-row items-center gap-3"
-        >
-          <Avatar name={otherParty.name} />
-          <View className="flex-1">
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {otherParty.name}
-            </Text>
-            {member && <RatingLabel average={member.ratingAvg} count={member.ratingCount} />}
-          </View>
-        </Touchable>
+        <MemberLink memberId={otherParty.id} name={otherParty.name}>
+          {member && <RatingLabel average={member.ratingAvg} count={member.ratingCount} />}
+        </MemberLink>
         <View>
           <Button
             label="Chat"

@@ -13,11 +13,10 @@ import { showErrorToast } from "@/utils/toast";
 import { MeetingSheet } from "./MeetingSheet";
 
 const BUTTON_PROPS = { variant: "outline", size: "small", className: "grow" } as const;
-const MUTATION_OPTIONS = { onError: showErrorToast };
 
 function ExtensionButtons({ loan, endDate }: { loan: Loan; endDate: LocalDate }) {
-  const approveExtension = useCommand("approveExtension");
-  const declineExtension = useCommand("declineExtension");
+  const approveExtension = useCommand("approveExtension", { onError: showErrorToast });
+  const declineExtension = useCommand("declineExtension", { onError: showErrorToast });
   const input = { loanId: loan.id, endDate };
 
   return (
@@ -26,21 +25,21 @@ function ExtensionButtons({ loan, endDate }: { loan: Loan; endDate: LocalDate })
         {...BUTTON_PROPS}
         label="Decline"
         isLoading={declineExtension.isPending}
-        onPress={() => declineExtension.mutate(input, MUTATION_OPTIONS)}
+        onPress={() => declineExtension.mutate(input)}
       />
       <Button
         {...BUTTON_PROPS}
         label="Approve"
         icon="checkmark"
         isLoading={approveExtension.isPending}
-        onPress={() => approveExtension.mutate(input, MUTATION_OPTIONS)}
+        onPress={() => approveExtension.mutate(input)}
       />
     </>
   );
 }
 
 function MeetingButtons({ loan, startsAt }: { loan: Loan; startsAt: Date }) {
-  const acceptTime = useCommand("acceptHandoffTime");
+  const acceptTime = useCommand("acceptHandoffTime", { onError: showErrorToast });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -51,7 +50,7 @@ function MeetingButtons({ loan, startsAt }: { loan: Loan; startsAt: Date }) {
         label="Accept"
         icon="checkmark"
         isLoading={acceptTime.isPending}
-        onPress={() => acceptTime.mutate(createMeetingInput(loan, startsAt), MUTATION_OPTIONS)}
+        onPress={() => acceptTime.mutate(createMeetingInput(loan, startsAt))}
       />
       {isSheetOpen && <MeetingSheet loan={loan} onClose={() => setIsSheetOpen(false)} />}
     </>

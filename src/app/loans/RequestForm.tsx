@@ -28,17 +28,12 @@ import { Text } from "@/components/ui/Text";
 import { useNow } from "@/hooks/useNow";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { selectRangeDate } from "@/utils/calendar";
+import { completeRange, selectRangeDate } from "@/utils/calendar";
 
 import { DiscardChangesGuard } from "../navigation/DiscardChangesGuard";
 import { useAppNavigation, type RootRoutes } from "../navigation/stack";
 
 type RequestFormProps = RootRoutes["RequestForm"] & { tool: Tool; isListed: boolean };
-
-/** A start date on its own is a loan for that one day. */
-function completeSelection({ startDate, endDate }: Partial<DateRange>): DateRange | null {
-  return startDate ? { startDate, endDate: endDate ?? startDate } : null;
-}
 
 function describeDates(dates: DateRange | null): string {
   if (!dates) return "Choose your dates";
@@ -73,14 +68,14 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
   }
 
   function changeSelection(nextSelection: Partial<DateRange>) {
-    const nextDates = completeSelection(nextSelection);
+    const nextDates = completeRange(nextSelection);
     setSelection(nextSelection);
     form.clearErrors(["root", "startDate"]);
     form.setValue("startDate", nextDates?.startDate ?? "");
     form.setValue("endDate", nextDates?.endDate ?? "", { shouldValidate: true });
   }
 
-  const dates = completeSelection(selection);
+  const dates = completeRange(selection);
   const unavailableRanges = getUnavailableRanges(tool, now);
   const hasOverlap = dates !== null && !isRangeFree(unavailableRanges, dates);
   const overlapError = hasOverlap ? DATES_UNAVAILABLE_MESSAGE : undefined;

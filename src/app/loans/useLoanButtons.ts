@@ -30,7 +30,7 @@ function getRepeatedRequest(loan: Loan, now: Date) {
 export function useLoanButtons(loan: Loan, openOverlay: (command: OverlayCommand) => void) {
   const navigation = useAppNavigation();
   const { now, role, otherParty, actions, hasWaitingHandoff } = useLoanViewer(loan);
-  const approval = useCommand("approveLoan");
+  const approval = useCommand("approveLoan", { onError: showErrorToast });
   const confirmation = useConfirmHandoff(loan);
 
   const loanId = loan.id;
@@ -55,7 +55,7 @@ export function useLoanButtons(loan: Loan, openOverlay: (command: OverlayCommand
     actions.has("approve") && {
       label: "Approve",
       isLoading: approval.isPending,
-      onPress: () => approval.mutate({ loanId }, { onError: showErrorToast }),
+      onPress: () => approval.mutate({ loanId }),
     },
     canRecord &&
       !hasRecord && {

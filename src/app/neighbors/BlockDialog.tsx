@@ -5,7 +5,6 @@ import type { Member } from "@domain/members/member";
 import { Dialog } from "@/components/ui/Dialog";
 import { useIsBlocked } from "@/hooks/neighbors/useIsBlocked";
 import { useCommand } from "@/hooks/useCommand";
-import { getErrorMessage } from "@/utils/errors";
 import { showToast } from "@/utils/toast";
 
 const BLOCK_ACTION = {
@@ -34,7 +33,7 @@ interface BlockDialogProps {
 export function BlockDialog({ member, onClose }: BlockDialogProps) {
   const isBlocked = useIsBlocked(member.id);
   const [action] = useState(isBlocked ? UNBLOCK_ACTION : BLOCK_ACTION);
-  const { mutate, isPending, error } = useCommand(action.command);
+  const { mutate, isPending, errorMessage } = useCommand(action.command);
 
   function announceResult() {
     showToast(`${action.resultLabel} ${member.displayName}`);
@@ -52,7 +51,7 @@ export function BlockDialog({ member, onClose }: BlockDialogProps) {
         isLoading: isPending,
         onPress: () => mutate({ memberId: member.id }, { onSuccess: announceResult }),
       }}
-      error={error ? getErrorMessage(error) : undefined}
+      error={errorMessage}
       onClose={onClose}
     />
   );

@@ -3,11 +3,10 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { useCommand } from "@/hooks/useCommand";
-import { getErrorMessage } from "@/utils/errors";
 
 export function CloseSosButton({ sosId }: { sosId: string }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { mutate, reset, isPending, error } = useCommand("closeSos");
+  const { mutate, reset, isPending, errorMessage } = useCommand("closeSos");
 
   function closeDialog() {
     setIsDialogOpen(false);
@@ -32,7 +31,7 @@ export function CloseSosButton({ sosId }: { sosId: string }) {
           onPress: () => mutate({ sosId }, { onSuccess: closeDialog }),
         }}
         cancelLabel="Keep it open"
-        error={error ? getErrorMessage(error) : undefined}
+        error={errorMessage}
         onClose={closeDialog}
       />
     </>

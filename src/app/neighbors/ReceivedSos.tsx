@@ -12,8 +12,8 @@ import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { useMarkNoticeRead } from "@/hooks/neighbors/useMarkNoticeRead";
 import { useSosReply } from "@/hooks/neighbors/useSosReply";
+import { useMarkNoticeRead } from "@/hooks/notices/useNotices";
 import { usePreferences } from "@/hooks/usePreferences";
 
 import { useAppNavigation } from "../navigation/stack";

@@ -20,7 +20,7 @@ export function InviteScreen() {
   // Android rejects a second share while one is open, so the button is disabled meanwhile.
   const shareCard = useMutation({
     mutationFn: () => sharing.shareViewAsImage(cardRef),
-    onError: (error) => showErrorToast(error),
+    onError: showErrorToast,
   });
 
   function shareMessage() {

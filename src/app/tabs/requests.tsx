@@ -15,6 +15,7 @@ import { useAttentionCounts, useRoleLoans } from "@/hooks/loans/useLoans";
 import { useUnsentRequests } from "@/hooks/loans/useUnsentLoanItems";
 import { useNow } from "@/hooks/useNow";
 
+import { BrowseToolsButton } from "../discovery/BrowseToolsButton";
 import { LoanRow } from "../loans/LoanRow";
 import { UnsentRequestCard } from "../loans/UnsentRequestCard";
 import { useAppNavigation, type TabRoutes } from "../navigation/stack";
@@ -66,10 +67,7 @@ function NoRequests({ isIncoming }: { isIncoming: boolean }) {
       title="Nothing borrowed yet"
       message="Find the tool you need nearby, and follow your request here."
     >
-      <Button
-        label="Browse tools"
-        onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
-      />
+      <BrowseToolsButton />
     </EmptyState>
   );
 }

@@ -17,15 +17,14 @@ import { Text } from "@/components/ui/Text";
 import { useTool } from "@/hooks/tools/useTools";
 import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
-import { selectRangeDate } from "@/utils/calendar";
-import { getErrorMessage } from "@/utils/errors";
+import { completeRange, selectRangeDate } from "@/utils/calendar";
 import { showErrorToast, showToast } from "@/utils/toast";
 
 import type { ScreenProps } from "../navigation/stack";
 import { ToolFallback } from "./ToolFallback";
 
 function BlockedRangeRow({ toolId, range }: { toolId: string; range: DateRange }) {
-  const unblockDates = useCommand("unblockToolDates");
+  const unblockDates = useCommand("unblockToolDates", { onError: showErrorToast });
   return (
     <ListRow
       title={formatDateRange(range)}
@@ -37,7 +36,7 @@ function BlockedRangeRow({ toolId, range }: { toolId: string; range: DateRange }
           variant="outline"
           size="small"
           isLoading={unblockDates.isPending}
-          onPress={() => unblockDates.mutate({ toolId, ...range }, { onError: showErrorToast })}
+          onPress={() => unblockDates.mutate({ toolId, ...range })}
         />
       }
     />
@@ -54,10 +53,8 @@ export function BlockDatesScreen({ route }: ScreenProps<"BlockDates">) {
   const tool = toolQuery.data;
   if (!tool) return <ToolFallback query={toolQuery} />;
 
-  const { startDate, endDate } = selection;
-  const dates = startDate === undefined ? null : { startDate, endDate: endDate ?? startDate };
+  const dates = completeRange(selection);
   const selectionError = dates && getBlockDatesError(tool, dates, now);
-  const error = selectionError ?? blockDates.error;
   const blockedRanges = getCurrentBlockedRanges(tool, now);
 
   function selectDate(date: LocalDate) {
@@ -78,7 +75,7 @@ export function BlockDatesScreen({ route }: ScreenProps<"BlockDates">) {
     <Screen
       footer={
         <>
-          {error && <FieldError message={getErrorMessage(error)} />}
+          <FieldError message={selectionError?.message ?? blockDates.errorMessage} />
           <Button
             label={dates ? `Block ${formatDateRange(dates)}` : "Choose dates to block"}
             isDisabled={!dates || selectionError !== null}

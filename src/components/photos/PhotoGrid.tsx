@@ -22,18 +22,10 @@ interface PhotoGridProps {
   sources: PhotoSource[];
   firstPhotoCaption?: string;
   getUploadState?: (photo: DraftPhoto) => UploadState | undefined;
-  /** Replaces the default, which opens the photo full screen. */
-  onPressPhoto?: (photo: DraftPhoto) => void;
 }
 
 /** A draft's photos, followed by a dashed tile for each source while there is room for more. */
-export function PhotoGrid({
-  draft,
-  sources,
-  firstPhotoCaption,
-  getUploadState,
-  onPressPhoto,
-}: PhotoGridProps) {
+export function PhotoGrid({ draft, sources, firstPhotoCaption, getUploadState }: PhotoGridProps) {
   const { photos } = draft;
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const availableSources = draft.isFull ? [] : sources;
@@ -53,7 +45,7 @@ export function PhotoGrid({
               index={index}
               caption={index === 0 ? firstPhotoCaption : undefined}
               uploadState={getUploadState?.(photo)}
-              onPress={() => (onPressPhoto ? onPressPhoto(photo) : setViewedIndex(index))}
+              onPress={() => setViewedIndex(index)}
               onRemove={() => draft.removePhoto(photo)}
             />
           </View>

@@ -6,7 +6,7 @@ import { summarizeLoan, summarizeThread, type ConversationSummary } from "@domai
 import { useSession } from "@/context/SessionContext";
 import { useLiveQuery } from "@/context/useLiveQuery";
 import { useMember } from "@/hooks/account/useMember";
-import { useCurrentMember } from "@/hooks/useCurrentMember";
+import { useIsBlocked } from "@/hooks/neighbors/useIsBlocked";
 import { createThreadQuery, findCachedConversation } from "@/services/chat/chatQueries";
 import { createLoanQuery } from "@/services/loans/loanQueries";
 import type { QueryResult } from "@/types/data";
@@ -34,8 +34,8 @@ export function useConversation(
 
 /** A block by the other member is private to them, so it shows only as a rejected message. */
 export function useContactStatus(otherId: string): "available" | "blocked" | "inactive" {
-  const { account } = useCurrentMember();
+  const isBlocked = useIsBlocked(otherId);
   const { data: other } = useMember(otherId);
   if (other && other.status !== "active") return "inactive";
-  return account.blockedIds.includes(otherId) ? "blocked" : "available";
+  return isBlocked ? "blocked" : "available";
 }

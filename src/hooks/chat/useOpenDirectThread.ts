@@ -11,14 +11,14 @@ import { showErrorToast } from "@/utils/toast";
 export function useOpenDirectThread() {
   const linkTo = useLinkTo();
   const { uid, liveQueries } = useSession();
-  const { mutate, isPending } = useCommand("openDirectThread");
+  const { mutate, isPending } = useCommand("openDirectThread", { onError: showErrorToast });
 
   /** A thread that is in the offline cache opens without a request. */
   function openDirectThread(memberId: string) {
     const conversationId = getDirectThreadId(uid, memberId);
     const openChat = () => linkTo(createChatLink({ collection: "threads", conversationId }));
     if (liveQueries.getState(createThreadQuery(conversationId)).data) openChat();
-    else mutate({ memberId }, { onSuccess: openChat, onError: showErrorToast });
+    else mutate({ memberId }, { onSuccess: openChat });
   }
 
   return { openDirectThread, isOpening: isPending };

@@ -11,7 +11,7 @@ import type { PagedQueryResult } from "@/types/data";
 import { useCurrentMember } from "../useCurrentMember";
 import { useOfflineTools } from "./useOfflineTools";
 
-export type BrowseArea = Omit<BrowseRequest, "blockedIds">;
+type BrowseArea = Omit<BrowseRequest, "blockedIds">;
 
 export interface NearbyToolsResult extends PagedQueryResult<NearbyTool> {
   /** Whether the area holds more tools than one list can load. */

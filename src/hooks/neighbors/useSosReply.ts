@@ -7,14 +7,14 @@ import { showErrorToast } from "@/utils/toast";
 
 export function useSosReply(sosId: string) {
   const linkTo = useLinkTo();
-  const { mutate, isPending } = useCommand("replyToSos");
+  const { mutate, isPending } = useCommand("replyToSos", { onError: showErrorToast });
 
   function openChat({ threadId }: { threadId: string }) {
     linkTo(createChatLink({ collection: "threads", conversationId: threadId }));
   }
 
   return {
-    openReplyThread: () => mutate({ sosId }, { onSuccess: openChat, onError: showErrorToast }),
+    openReplyThread: () => mutate({ sosId }, { onSuccess: openChat }),
     isOpening: isPending,
   };
 }

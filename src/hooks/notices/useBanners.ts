@@ -56,7 +56,7 @@ export function useBanners(): void {
 
   function showMessageBanner({ ref, otherName, subject, lastMessage }: ConversationSummary) {
     const isChatOpen = isEqual({ ...navigationContainer?.getCurrentRoute()?.params }, ref);
-    if (isChatOpen) return;
+    if (isChatOpen || lastMessage?.senderId === uid) return;
     showToast(subject ? `${otherName} · ${subject.title}` : otherName, {
       body: lastMessage?.text,
       tone: "info",

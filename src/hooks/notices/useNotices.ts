@@ -1,5 +1,6 @@
 import { useLinkTo } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import type { Notice } from "@domain/notices/notice";
 
@@ -26,6 +27,15 @@ export function useOpenNotice() {
   };
 }
 
+/** Marks a notice as read once the caller shows its content. */
+export function useMarkNoticeRead({ id, isRead }: Notice): void {
+  const { firebase, reportError } = useServices();
+  const { uid } = useSession();
+  useEffect(() => {
+    if (!isRead) markNoticeRead(firebase.db, uid, id).catch(reportError);
+  }, [firebase, reportError, uid, id, isRead]);
+}
+
 export function useMarkAllNoticesRead() {
   const { connectivity, firebase } = useServices();
   const { uid } = useSession();
@@ -34,6 +44,6 @@ export function useMarkAllNoticesRead() {
       if (!connectivity.isOnline) throw new NetworkError();
       await markAllNoticesRead(firebase.db, uid);
     },
-    onError: (error) => showErrorToast(error),
+    onError: showErrorToast,
   });
 }

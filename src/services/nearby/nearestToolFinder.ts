@@ -15,7 +15,7 @@ import {
 import { chooseExtent, type Extent } from "./chooseExtent";
 import type { Region, ToolSource } from "./toolSource";
 
-export interface NearestToolsRequest {
+interface NearestToolsRequest {
   center: GeoPoint;
   radiusKm: number;
   /** The first guess at the radius that holds the results. */
@@ -26,7 +26,7 @@ export interface NearestToolsRequest {
   watchesEmptyRegions: boolean;
 }
 
-export interface NearestTools {
+interface NearestTools {
   /** A prefix of the exact nearest-first order. */
   tools: NearbyTool[];
   /** Whether the radius may hold accepted tools beyond `tools`. */

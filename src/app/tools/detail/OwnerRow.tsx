@@ -2,14 +2,12 @@ import { View } from "react-native";
 
 import type { Tool } from "@domain/tools/tool";
 
-import { Avatar } from "@/components/ui/Avatar";
 import { IconButton } from "@/components/ui/IconButton";
 import { RatingLabel } from "@/components/ui/RatingLabel";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { useOpenDirectThread } from "@/hooks/chat/useOpenDirectThread";
 
 import { useAppNavigation } from "../../navigation/stack";
+import { MemberLink } from "../../neighbors/MemberLink";
 
 export function OwnerRow({ tool, canMessage }: { tool: Tool; canMessage: boolean }) {
   const navigation = useAppNavigation();
@@ -17,19 +15,9 @@ export function OwnerRow({ tool, canMessage }: { tool: Tool; canMessage: boolean
 
   return (
     <View className="flex-row items-center gap-2">
-      <Touchable
-        accessibilityHint="Opens the owner's profile"
-        onPress={() => navigation.navigate("Member", { memberId: tool.ownerId })}
-        className="flex-1 flex-row items-center gap-3"
-      >
-        <Avatar name={tool.ownerName} />
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {tool.ownerName}
-          </Text>
-          <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
-        </View>
-      </Touchable>
+      <MemberLink memberId={tool.ownerId} name={tool.ownerName}>
+        <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
+      </MemberLink>
       {canMessage && (
         <IconButton
           icon="chatbubble-ellipses-outline"

@@ -1,6 +1,7 @@
 import { formatDistance, getDistanceKm } from "@domain/common/geo";
 import { getPickupPoint, type Tool } from "@domain/tools/tool";
 
+import { ORIGIN_LABELS } from "@/components/discovery/originLabels";
 import { PickupMap } from "@/components/tools/PickupMap";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -19,7 +20,7 @@ export function PickupSection({ tool }: { tool: Tool }) {
     <Section title="Pickup point">
       <PickupMap MapView={MapView} point={point} category={tool.category} />
       <Text variant="small" color="muted">
-        {distance} from {origin.kind === "home" ? "your home" : "you"} · Zip code {tool.zip}
+        {distance} from {ORIGIN_LABELS[origin.kind]} · Zip code {tool.zip}
       </Text>
     </Section>
   );

@@ -5,7 +5,6 @@ import type { Tool } from "@domain/tools/tool";
 import { Dialog } from "@/components/ui/Dialog";
 import { useCommand } from "@/hooks/useCommand";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
-import { getErrorMessage } from "@/utils/errors";
 import { showToast } from "@/utils/toast";
 
 export function DeleteToolDialog({ tool, onClose }: { tool: Tool; onClose: () => void }) {
@@ -28,7 +27,7 @@ export function DeleteToolDialog({ tool, onClose }: { tool: Tool; onClose: () =>
       isVisible
       title={`Delete ${tool.name}?`}
       message={compact(sentences).join(" ")}
-      error={deleteTool.error ? getErrorMessage(deleteTool.error) : undefined}
+      error={deleteTool.errorMessage}
       action={{
         label: "Delete",
         variant: "danger",

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { formatCount } from "@domain/common/text";
 
 import { Avatar } from "@/components/ui/Avatar";
-import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
 import { useNeighbors } from "@/hooks/tools/useNeighbors";
 
+import { BrowseToolsButton } from "../../discovery/BrowseToolsButton";
 import { useAppNavigation } from "../../navigation/stack";
 
 export function NeighborList({ header }: { header: ReactElement }) {
@@ -34,11 +34,7 @@ export function NeighborList({ header }: { header: ReactElement }) {
           title="No neighbors yet"
           message="Everyone you lend to or borrow from shows up here, with their tools one tap away."
         >
-          <Button
-            label="Browse tools"
-            variant="secondary"
-            onPress={() => navigation.navigate("Tabs", { screen: "Home" })}
-          />
+          <BrowseToolsButton />
         </EmptyState>
       }
     />
