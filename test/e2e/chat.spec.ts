@@ -236,3 +236,30 @@ test("Message on a profile opens the direct thread", async ({ server, openApp })
 
   await expect(getText(page, "Only you and Ben can see this chat.")).toBeVisible();
 });
+
+test("switching between a chat and its request stacks no second chat", async ({
+  server,
+  openApp,
+}) => {
+  const { ana, loan, path } = await createLoanChat(server);
+  const page = await openApp(ana, { path });
+  await page.getByRole("button", { name: new RegExp(`${loan.tool.name}.*Approved`) }).click();
+  await getButton(page, "Chat").click();
+
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, "Search tools")).toBeVisible();
+});
+
+test("Unsent items leads to the chat of a rejected message", async ({ server, openApp }) => {
+  const { ana, ben, path } = await createDirectChat(server);
+  await setBlockedIds(server, ben, [ana.uid]);
+  const page = await openApp(ana, { path });
+  await submitMessage(page, "Hello");
+  await getButton(page, "Back").click();
+  await getButton(page, "1 item couldn't be sent").click();
+
+  await getButton(page, "Edit").click();
+
+  await expect(page).toHaveURL(path);
+});

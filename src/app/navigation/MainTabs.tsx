@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { NoticeListener } from "../chat/NoticeListener";
 import { GarageScreen } from "../tabs/garage";
 import { HomeScreen } from "../tabs/home";
 import { ProfileScreen } from "../tabs/profile";
 import { RequestsScreen } from "../tabs/requests";
+import { SessionEffects } from "./SessionEffects";
 import type { TabRoutes } from "./stack";
 import { TabBar } from "./TabBar";
 import { TabHeader } from "./TabHeader";
@@ -23,7 +23,7 @@ export function MainTabs() {
         <Tabs.Screen name="Requests" component={RequestsScreen} />
         <Tabs.Screen name="Profile" component={ProfileScreen} />
       </Tabs.Navigator>
-      <NoticeListener />
+      <SessionEffects />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { toolScreens } from "../tools/routes";
 import { MainTabs } from "./MainTabs";
 import { Stack, type RootRoutes } from "./stack";
 import { StackHeader } from "./StackHeader";
+import { extendStackRouter } from "./stackRouter";
 import { useDeferredLinking } from "./useDeferredLinking";
 import { useNavigationTheme } from "./useNavigationTheme";
 
@@ -51,7 +52,10 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
-      <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
+      <Stack.Navigator
+        UNSTABLE_router={extendStackRouter}
+        screenOptions={{ header: (props) => <StackHeader {...props} /> }}
+      >
         {status === "active" ? memberScreens : authScreensByStatus[status]}
         <Stack.Group navigationKey={status}>{legalScreens}</Stack.Group>
       </Stack.Navigator>

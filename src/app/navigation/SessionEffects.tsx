@@ -4,7 +4,7 @@ import { usePushTaps } from "@/hooks/notices/usePushTaps";
 import { useReopenPhotoForm } from "@/hooks/usePhotoDraft";
 
 /** A component of its own, so that each unread change does not render the tabs again. */
-export function NoticeListener() {
+export function SessionEffects() {
   useBanners();
   usePushRegistration();
   usePushTaps();
