@@ -6,11 +6,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { RatingLabel } from "@/components/ui/RatingLabel";
 import { useOpenDirectThread } from "@/hooks/chat/useOpenDirectThread";
 
-import { useAppNavigation } from "../../navigation/stack";
 import { MemberLink } from "../../neighbors/MemberLink";
 
 export function OwnerRow({ tool, canMessage }: { tool: Tool; canMessage: boolean }) {
-  const navigation = useAppNavigation();
   const { openDirectThread, isOpening } = useOpenDirectThread();
 
   return (
