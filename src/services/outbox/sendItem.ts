@@ -1,8 +1,9 @@
 import { cloneDeep } from "es-toolkit";
 import set from "es-toolkit/compat/set";
 import { FirebaseError } from "firebase/app";
-import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
+import { doc, getDoc, runTransaction, serverTimestamp } from "firebase/firestore";
 
+import { conversationSchema, getMessageRejection } from "@domain/chat/conversation";
 import { DomainError } from "@domain/common/errors";
 
 import type { CommandItem, MessageItem, OutboxItem } from "@/types/outbox";
@@ -44,7 +45,9 @@ async function sendMessage(context: SendContext, item: MessageItem): Promise<voi
     );
   } catch (error) {
     if (!(error instanceof FirebaseError && error.code === "permission-denied")) throw error;
-    throw new DomainError("permission-denied", "This neighbor can't receive your messages.");
+    const snapshot = await getDoc(doc(db, item.conversationPath)).catch(() => undefined);
+    const { data: conversation } = conversationSchema.safeParse(snapshot?.data());
+    throw new DomainError("permission-denied", getMessageRejection(conversation, context.uid));
   }
 }
 

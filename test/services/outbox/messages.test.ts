@@ -103,6 +103,17 @@ test("a rejected message keeps its text and reason across a restart", async () =
   ]);
 });
 
+test("a message past the unread limit is rejected with that reason", async () => {
+  await server.db
+    .doc(path)
+    .update({ [`unreadCounts.${recipient.uid}`]: LIMITS.unreadMessageMaxCount });
+
+  await phone.outbox.enqueueMessage(path, "Hello");
+  await phone.waitForOutbox();
+
+  expect(phone.outbox.store.items[0].rejection).toContain("hasn't read your last 200 messages");
+});
+
 test("a rejected message does not block the next one", async () => {
   await createRejectedItem("First");
   await phone.outbox.enqueueMessage(path, "Second");
