@@ -1,4 +1,7 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
+import { clamp } from "es-toolkit";
 
 import { getAdminEnvironment, getAppUrl, TEST_ADDRESS } from "./dev/runtime/environment";
 import { findProgram } from "./dev/runtime/prerequisites";
@@ -14,7 +17,7 @@ export default defineConfig({
   globalTeardown: "./test/support/checkBrowserIndexes.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: clamp(availableParallelism() - 1, 2, 4),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -26,8 +29,12 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath,
-      // No host name resolves, so the browser can reach nothing but loopback.
-      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${TEST_ADDRESS.host}`],
+      args: [
+        // No host name resolves, so the browser can reach nothing but loopback.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${TEST_ADDRESS.host}`,
+        // Chromium would load these pages for every context, at about a second of CPU each.
+        "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+      ],
     },
   },
 });

@@ -9,11 +9,13 @@ const [suite, ...runnerArgs] = process.argv.slice(2);
 const includesJest = suite !== "playwright";
 const includesPlaywright = suite !== "jest";
 
+async function startEmulatorsAndRunJest(): Promise<void> {
+  await startEmulators(TEST_ADDRESS);
+  if (includesJest) await runProcess({ command: getPackageBinary("jest"), args: runnerArgs });
+}
+
 async function runTests(): Promise<void> {
-  await Promise.all([startEmulators(TEST_ADDRESS), includesPlaywright && exportWebBuild()]);
-  if (includesJest) {
-    await runProcess({ command: getPackageBinary("jest"), args: runnerArgs });
-  }
+  await Promise.all([startEmulatorsAndRunJest(), includesPlaywright && exportWebBuild()]);
   if (includesPlaywright) {
     await serveWebBuild(TEST_ADDRESS);
     await runProcess({ command: getPackageBinary("playwright"), args: ["test", ...runnerArgs] });
