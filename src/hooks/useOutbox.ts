@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
@@ -8,7 +9,22 @@ export function useOutbox(): Pick<
   Outbox,
   "enqueueMessage" | "submitCommand" | "retryItem" | "discardItem"
 > {
-  return useSession().outbox;
+  const { outbox } = useSession();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  return {
+    enqueueMessage: (conversationPath, text) => outbox.enqueueMessage(conversationPath, text),
+    submitCommand: (draft) => outbox.submitCommand(draft, () => isMounted.current),
+    retryItem: (id) => outbox.retryItem(id),
+    discardItem: (id) => outbox.discardItem(id),
+  };
 }
 
 export function useOutboxState<Key extends keyof OutboxState>(key: Key): OutboxState[Key] {

@@ -51,7 +51,7 @@ setLogLevel("silent");
 
 export async function waitUntil(isSatisfied) {
   const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!isSatisfied()) {
+  while (!(await isSatisfied())) {
     if (Date.now() > deadline) throw new Error(`Timed out waiting for ${isSatisfied}.`);
     await delay(POLL_INTERVAL_MS);
   }
@@ -146,8 +146,7 @@ export async function createPhone(member, { values = new Map(), files = new Map(
     async setOffline(isOffline) {
       selectFault = isOffline ? () => "dropRequest" : noop;
       for (const proxy of proxies) proxy.resetConnections();
-      while ((await phone.services.connectivity.check()) === isOffline)
-        await delay(POLL_INTERVAL_MS);
+      await waitUntil(async () => (await phone.services.connectivity.check()) !== isOffline);
     },
 
     async restart(nextMember = member) {

@@ -1,9 +1,7 @@
-import { doc, setDoc, type Firestore } from "firebase/firestore";
-
 import { getAccountPath, getMemberPath, getPreferencesPath } from "@domain/common/paths";
 import { accountSchema } from "@domain/members/account";
 import { memberSchema } from "@domain/members/member";
-import { preferencesSchema, type Preferences } from "@domain/members/preferences";
+import { preferencesSchema } from "@domain/members/preferences";
 
 import { createDocumentQuery } from "./dataQuery";
 
@@ -20,8 +18,4 @@ export function createAccountQuery(uid: string) {
 
 export function createPreferencesQuery(uid: string) {
   return createDocumentQuery(getPreferencesPath(uid), preferencesSchema, PINNED);
-}
-
-export function savePreferences(db: Firestore, uid: string, changes: Partial<Preferences>) {
-  return setDoc(doc(db, getPreferencesPath(uid)), changes, { merge: true });
 }

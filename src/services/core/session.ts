@@ -1,4 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
+import { noop } from "es-toolkit";
 import { onAuthStateChanged, signOut } from "firebase/auth";
 
 import { idSchema } from "@domain/common/schemas";
@@ -9,6 +10,7 @@ import { Outbox } from "../outbox/outbox";
 import { LiveQueries } from "./liveQueries";
 import { MemberStorage, STORAGE_PREFIX } from "./memberStorage";
 import { OfflineCache, removeOtherMembersCaches } from "./offlineCache";
+import { sendUnsentPreferences } from "./preferences";
 import type { Services } from "./services";
 
 const LAST_UID_KEY = `${STORAGE_PREFIX}lastUid`;
@@ -46,7 +48,10 @@ export async function openSession(
     outbox.close();
     liveQueries.close();
   }
-  return { uid, storage, offlineCache, liveQueries, outbox, close };
+  const session = { uid, storage, offlineCache, liveQueries, outbox, close };
+  // The rules deny this once the sign-in has ended. The changes then wait for the next one.
+  sendUnsentPreferences(services.firebase.db, session).catch(noop);
+  return session;
 }
 
 /**

@@ -52,11 +52,12 @@ export class Outbox {
   }
 
   /**
-   * Stores a command and, while online, waits for its first attempt. If that is rejected, the item
-   * is dropped and the `DomainError` thrown, since the caller's form still holds the input.
+   * Stores a command and, while online, waits for its first attempt. If that is rejected while
+   * `isFormOpen`, the item is dropped and the `DomainError` thrown, since the form holds the input.
    */
   async submitCommand<Name extends CommandName>(
     draft: CommandDraft<Name>,
+    isFormOpen = () => true,
   ): Promise<SubmitOutcome<CommandResult<Name>>> {
     const { orderingKey, photosField = "photoUrls" } = draft;
     const baseFields = this.createBaseFields(orderingKey);
@@ -69,6 +70,7 @@ export class Outbox {
     const { connectivity } = this.services;
     const outcome = await connectivity.awaitResponse(attempt.outcome).catch(() => QUEUED);
     if (outcome.status !== "rejected") return outcome as SubmitOutcome<CommandResult<Name>>;
+    if (!isFormOpen()) return QUEUED;
     await this.discardItem(attempt.id);
     throw outcome.error;
   }

@@ -71,6 +71,18 @@ test("a rejection of the first attempt goes to the form instead of the outbox", 
   expect(phone.outbox.store.items).toEqual([]);
 });
 
+test("a rejection of the first attempt stays in the outbox once the form has closed", async () => {
+  await cancelLoan();
+  const isFormOpen = () => false;
+
+  await phone.outbox.submitCommand(
+    createHandoffDraft({ loanId: loan.id, stage: "pickup" }),
+    isFormOpen,
+  );
+
+  expect(phone.outbox.store.items).toMatchObject([{ rejection: "This request was cancelled." }]);
+});
+
 test("a rejected queued handoff keeps its reason, note and photo", async () => {
   await phone.setOffline(true);
   await submitPickup();
