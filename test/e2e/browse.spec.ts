@@ -5,6 +5,7 @@ import { getDestinationPoint } from "@domain/common/geo";
 import { expect, getButton, getField, getText, setOffline, test } from "../support/browser";
 import { createToolsAround, getToolButton, scrollUntilVisible } from "../support/discovery";
 import { createMember } from "../support/members";
+import { createTool } from "../support/tools";
 
 test("Home lists tools nearest first and pages as it scrolls", async ({ server, openApp }) => {
   await createToolsAround(
@@ -31,6 +32,20 @@ test("a category chip filters the list", async ({ server, openApp }) => {
 
   await expect(getToolButton(page, "Hammer Drill")).toBeHidden();
   await expect(getToolButton(page, "Leaf Rake")).toBeVisible();
+});
+
+test("a member's own tools join Home, marked, once a neighbor lists one", async ({
+  server,
+  openApp,
+}) => {
+  const member = await createMember(server);
+  await createTool(server, member, { name: "Mallet" });
+  const page = await openApp(member);
+  await expect(getText(page, "No tools nearby yet")).toBeVisible();
+
+  await createToolsAround(server, [{ name: "Leaf Rake", distanceKm: 1 }]);
+
+  await expect(getToolButton(page, "Mallet, Available, Yours")).toBeVisible();
 });
 
 test("an empty Home offers a wider radius, which is remembered", async ({ server, openApp }) => {

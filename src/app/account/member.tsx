@@ -4,9 +4,7 @@ import type { Member } from "@domain/members/member";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Screen } from "@/components/ui/Screen";
+import { DocumentFallback } from "@/components/ui/DocumentFallback";
 import { useMember } from "@/hooks/account/useMember";
 import { useOpenDirectThread } from "@/hooks/chat/useOpenDirectThread";
 import { useIsBlocked } from "@/hooks/neighbors/useIsBlocked";
@@ -52,22 +50,18 @@ export function MemberScreen({ navigation, route }: ScreenProps<"Member">) {
   if (isOwnProfile) return <ProfileScreen />;
   if (member?.status === "active") return <NeighborProfile member={member} />;
   return (
-    <Screen>
-      {member === undefined ? (
-        <QueryFallback query={query} />
-      ) : (
-        <EmptyState
-          illustration="noTools"
-          title={
-            member?.status === "deleted"
-              ? "This neighbor left Overfence"
-              : "This profile isn't available"
-          }
-          message="Any loans and chats you shared are still in your history."
-        >
-          <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-        </EmptyState>
-      )}
-    </Screen>
+    <DocumentFallback
+      query={query}
+      skeleton="rows"
+      illustration="noTools"
+      title={
+        member?.status === "deleted"
+          ? "This neighbor left Overfence"
+          : "This profile isn't available"
+      }
+      message="Any loans and chats you shared are still in your history."
+    >
+      <Button label="Go back" onPress={() => navigation.goBack()} />
+    </DocumentFallback>
   );
 }

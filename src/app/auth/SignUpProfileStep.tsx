@@ -6,6 +6,7 @@ import {
   HOME_ADDRESS_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from "@/components/account/fieldProps";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { FormField } from "@/components/ui/FormField";
 import type { SignUpState } from "@/hooks/account/useSignUp";
 
@@ -47,6 +48,7 @@ export function SignUpProfileStep({
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      <FillerIllustration name="discover" />
       {children}
     </AuthForm>
   );

@@ -5,7 +5,7 @@ import { resetConfirmationSchema } from "@domain/members/credentials";
 
 import { AuthForm } from "@/components/account/AuthForm";
 import { NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from "@/components/account/fieldProps";
-import { FillerIllustration } from "@/components/account/FillerIllustration";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { PromptLink } from "@/components/account/PromptLink";
 import { FormField } from "@/components/ui/FormField";
 import { usePasswordReset } from "@/hooks/account/usePasswordReset";

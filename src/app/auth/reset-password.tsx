@@ -3,7 +3,7 @@ import { resetRequestSchema } from "@domain/members/credentials";
 
 import { AuthForm } from "@/components/account/AuthForm";
 import { EMAIL_FIELD_PROPS } from "@/components/account/fieldProps";
-import { FillerIllustration } from "@/components/account/FillerIllustration";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { FormField } from "@/components/ui/FormField";
 import { usePasswordReset } from "@/hooks/account/usePasswordReset";
 import { useSchemaForm } from "@/hooks/useSchemaForm";

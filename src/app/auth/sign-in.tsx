@@ -8,7 +8,7 @@ import {
   NEXT_KEY_PROPS,
   PASSWORD_FIELD_PROPS,
 } from "@/components/account/fieldProps";
-import { FillerIllustration } from "@/components/account/FillerIllustration";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { PromptLink } from "@/components/account/PromptLink";
 import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";

@@ -39,11 +39,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<"Chat">) {
         title="This chat isn't available"
         message="The link may be old, or meant for another neighbor."
       >
-        <Button
-          label="See your messages"
-          variant="secondary"
-          onPress={() => navigation.replace("Messages")}
-        />
+        <Button label="See your messages" onPress={() => navigation.replace("Messages")} />
       </DocumentFallback>
     );
   }

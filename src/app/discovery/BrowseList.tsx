@@ -34,6 +34,9 @@ export function BrowseList({ query, category, onPressTool, children }: BrowseLis
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && (query.isSynced || query.hasFailed || !isOnline)) setIsRefreshing(false);
 
+  const hasOnlyOwnTools =
+    !query.hasMore && query.data?.every(({ ownerId }) => ownerId === member.id);
+
   function refreshList() {
     if (distanceOrigin === "device") void refreshPosition();
     query.refresh();
@@ -42,7 +45,7 @@ export function BrowseList({ query, category, onPressTool, children }: BrowseLis
 
   return (
     <ToolGrid
-      query={query}
+      query={hasOnlyOwnTools && !query.isLoadingMore ? { ...query, data: [] } : query}
       emptyState={<NoToolsNearby category={category} />}
       getDistanceLabel={({ ownerId, distanceKm }) =>
         ownerId === member.id ? "Yours" : formatDistance(distanceKm, distanceUnit)

@@ -22,7 +22,7 @@ export function NoToolsNearby({ category }: { category: ToolCategory | undefined
     <EmptyState
       illustration="noTools"
       title="No tools nearby yet"
-      message={`Nothing is listed${scope} within ${formatDistance(radiusKm, distanceUnit)}. Every neighbor who joins brings a few more.`}
+      message={`Your neighbors have nothing listed${scope} within ${formatDistance(radiusKm, distanceUnit)}. Everyone who joins brings a few tools.`}
     >
       <Button label="Invite neighbors" onPress={() => navigation.navigate("Invite")} />
       {widerRadiusKm !== undefined && (

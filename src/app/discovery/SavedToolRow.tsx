@@ -6,6 +6,7 @@ import { ToolStatusPill } from "@/components/tools/ToolStatusPill";
 import { ToolSummary } from "@/components/tools/ToolSummary";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
@@ -32,47 +33,49 @@ export function SavedToolRow({ savedTool: { id: toolId, isWaiting } }: { savedTo
 
   return (
     <Card className="mb-3">
-      {tool ? (
-        <ToolSummary
-          name={tool.name}
-          photoUrl={tool.photoUrls[0]}
-          onPress={() => navigation.navigate("ToolDetail", { toolId })}
-        >
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {tool.ownerName}
-          </Text>
-          <ToolStatusPill status={tool.status} />
-        </ToolSummary>
-      ) : (
-        <ListRow
-          title={MISSING_TOOL_TITLES[status]}
-          titleColor="muted"
-          leading={<IconCircle icon="bookmark-outline" tone="neutral" />}
-        />
-      )}
-      <View className="-my-2 flex-row flex-wrap items-center justify-end gap-x-2">
-        {isOnLoan && isWaiting && (
-          <Text variant="caption" color="muted" className="flex-1">
-            We&apos;ll tell you when it&apos;s back.
-          </Text>
-        )}
-        {isOnLoan && !isWaiting && (
-          <Button
-            label="Tell me when it's back"
-            variant="text"
-            size="small"
-            isLoading={addSavedTool.isPending}
-            onPress={() => addSavedTool.mutate({ toolId })}
-          />
-        )}
-        <Button
-          label="Remove"
-          accessibilityLabel={`Remove ${tool?.name ?? "tool"} from saved`}
-          variant="dangerText"
-          size="small"
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          {tool ? (
+            <ToolSummary
+              name={tool.name}
+              photoUrl={tool.photoUrls[0]}
+              onPress={() => navigation.navigate("ToolDetail", { toolId })}
+            >
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {tool.ownerName}
+              </Text>
+              <ToolStatusPill status={tool.status} />
+            </ToolSummary>
+          ) : (
+            <ListRow
+              title={MISSING_TOOL_TITLES[status]}
+              titleColor="muted"
+              leading={<IconCircle icon="bookmark-outline" tone="neutral" />}
+            />
+          )}
+        </View>
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${tool?.name ?? "tool"} from saved`}
+          color="muted"
           onPress={() => removeTool(toolId)}
+          className="-mr-3"
         />
       </View>
+      {isOnLoan && isWaiting && (
+        <Text variant="caption" color="muted">
+          We&apos;ll tell you when it&apos;s back.
+        </Text>
+      )}
+      {isOnLoan && !isWaiting && (
+        <Button
+          label="Tell me when it's back"
+          variant="secondary"
+          size="small"
+          isLoading={addSavedTool.isPending}
+          onPress={() => addSavedTool.mutate({ toolId })}
+        />
+      )}
     </Card>
   );
 }

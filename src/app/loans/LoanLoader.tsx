@@ -29,7 +29,6 @@ export function LoanLoader({ loanId, children }: LoanLoaderProps) {
     >
       <Button
         label="See your requests"
-        variant="secondary"
         onPress={() => navigation.popTo("Tabs", { screen: "Requests" })}
       />
     </DocumentFallback>

@@ -23,7 +23,7 @@ export function LoanRow({ loan }: { loan: Loan }) {
   const unreadCount = getUnreadCount(loan, uid);
 
   return (
-    <View className="py-2">
+    <View className="py-2.5">
       <ToolSummary
         name={loan.toolName}
         photoUrl={loan.toolPhotoUrl}

@@ -1,9 +1,7 @@
-import { View } from "react-native";
-
 import { formatDistance } from "@domain/common/geo";
 import { isSosNoticeOpen, type SosNotice } from "@domain/sos/sos";
 
-import { Illustration } from "@/components/art/Illustration";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { EmergencyBanner } from "@/components/neighbors/EmergencyBanner";
 import { SosCard } from "@/components/neighbors/SosCard";
 import { Avatar } from "@/components/ui/Avatar";
@@ -56,9 +54,7 @@ export function ReceivedSos({ notice, now }: { notice: SosNotice; now: Date }) {
       />
       <SosCard sos={{ ...sos, createdAt }} status={isOpen ? "open" : "ended"} now={now} />
       {isOpen && <EmergencyBanner />}
-      <View className="grow items-center justify-center">
-        <Illustration name="sos" />
-      </View>
+      <FillerIllustration name="sos" />
     </Screen>
   );
 }

@@ -25,7 +25,6 @@ export function SosDetail({ sosId }: { sosId: string }) {
     >
       <Button
         label="See who needs a hand"
-        variant="secondary"
         onPress={() => navigation.replace("Sos", { tab: "nearby" })}
       />
     </DocumentFallback>

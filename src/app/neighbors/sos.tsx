@@ -51,11 +51,7 @@ function SosTabs({ navigation, route }: ScreenProps<"Sos">) {
             title="All quiet nearby"
             message="When a neighbor needs a hand, you'll see it here and on Home."
           >
-            <Button
-              label="Invite neighbors"
-              variant="secondary"
-              onPress={() => navigation.navigate("Invite")}
-            />
+            <Button label="Invite neighbors" onPress={() => navigation.navigate("Invite")} />
           </EmptyState>
         }
       />

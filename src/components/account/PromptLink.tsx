@@ -7,7 +7,7 @@ import { Text } from "../ui/Text";
 export function PromptLink({ prompt, ...buttonProps }: ButtonProps & { prompt: string }) {
   return (
     <View className="mt-auto flex-row flex-wrap items-center justify-center gap-x-1">
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" className="text-center">
         {prompt}
       </Text>
       <Button variant="text" size="small" {...buttonProps} />

@@ -50,28 +50,28 @@ export function PhotoGrid({ draft, sources, firstPhotoCaption, getUploadState }:
             />
           </View>
         ))}
-        {availableSources.map((source) => (
-          <View
-            key={source}
-            className={`p-1 ${photos.length === 0 ? "min-h-36 flex-1" : "w-[33.3%] grow"}`}
-          >
-            <Touchable
-              aria-label={SOURCE_BUTTONS[source].label}
-              disabled={draft.isPicking || !draft.isRestored}
-              onPress={() => pickPhotos(source)}
-              className="grow items-center justify-center gap-1 rounded-2xl border border-dashed border-primary-strong bg-primary-soft p-2"
-            >
-              <Icon name={SOURCE_BUTTONS[source].icon} size={28} color="primary-strong" />
-              <Text
-                variant={photos.length === 0 ? "label" : "captionStrong"}
-                color="primary-strong"
-                className="text-center"
+        {/* The source tiles wrap to the next row together. */}
+        <View className="grow flex-row" style={{ width: `${33.3 * availableSources.length}%` }}>
+          {availableSources.map((source) => (
+            <View key={source} className={`flex-1 p-1 ${photos.length === 0 ? "min-h-36" : ""}`}>
+              <Touchable
+                aria-label={SOURCE_BUTTONS[source].label}
+                disabled={draft.isPicking || !draft.isRestored}
+                onPress={() => pickPhotos(source)}
+                className="grow items-center justify-center gap-1 rounded-2xl border border-dashed border-primary-strong bg-primary-soft p-2"
               >
-                {SOURCE_BUTTONS[source].label}
-              </Text>
-            </Touchable>
-          </View>
-        ))}
+                <Icon name={SOURCE_BUTTONS[source].icon} size={28} color="primary-strong" />
+                <Text
+                  variant={photos.length === 0 ? "label" : "captionStrong"}
+                  color="primary-strong"
+                  className="text-center"
+                >
+                  {SOURCE_BUTTONS[source].label}
+                </Text>
+              </Touchable>
+            </View>
+          ))}
+        </View>
       </View>
       {draft.isCameraDenied && (
         <Banner

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { Illustration, type IllustrationName } from "../art/Illustration";
+import { Illustration, type IllustrationName } from "./Illustration";
 
 const MIN_SIZE = 120;
 const MAX_SIZE = 240;
 
-/** An illustration sized to the space that a short form leaves free. It never causes scrolling. */
+/** An illustration sized to the space that a short screen leaves free. It never causes scrolling. */
 export function FillerIllustration({ name }: { name: IllustrationName }) {
   const [freeHeight, setFreeHeight] = useState(0);
 

@@ -1,0 +1,33 @@
+import { memoize } from "es-toolkit";
+
+import { getMemberPath } from "@domain/common/paths";
+
+import { getEmulatorServer } from "../../support/emulatorServer";
+import { reserveNeighborhood } from "../../support/neighborhoods";
+import { arrangeEverydayData } from "./everyday";
+import { createResident } from "./fixtures";
+import { arrangeLongestData } from "./longest";
+
+async function arrangeNewcomer(server) {
+  return { member: await createResident(server, "Theo Brandt") };
+}
+
+async function arrangeSuspendedMember(server) {
+  const { member } = await arrangeNewcomer(server);
+  await server.db.doc(getMemberPath(member.uid)).update({ status: "suspended" });
+  return { member };
+}
+
+const ARRANGERS = {
+  visitor: () => ({ member: null }),
+  newcomer: arrangeNewcomer,
+  suspended: arrangeSuspendedMember,
+  everyday: arrangeEverydayData,
+  longest: arrangeLongestData,
+};
+
+/** Arranges the data of `viewer` on the emulators, once. Resolves to `{ member, links }`. */
+export const arrangeViewerData = memoize(async (viewer) => {
+  const server = getEmulatorServer();
+  return ARRANGERS[viewer]({ ...server, neighborhood: await reserveNeighborhood(server.db) });
+});

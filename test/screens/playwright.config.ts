@@ -1,0 +1,10 @@
+import { defineConfig } from "@playwright/test";
+
+import baseConfig from "../../playwright.config";
+
+export default defineConfig(baseConfig, {
+  testDir: ".",
+  tsconfig: "../../tsconfig.json",
+  outputDir: "../../test-results",
+  timeout: 600_000,
+});
