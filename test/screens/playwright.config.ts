@@ -5,6 +5,7 @@ import baseConfig from "../../playwright.config";
 export default defineConfig(baseConfig, {
   testDir: ".",
   tsconfig: "../../tsconfig.json",
+  globalTeardown: [],
   outputDir: "../../test-results",
   timeout: 600_000,
 });

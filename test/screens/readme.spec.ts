@@ -20,7 +20,7 @@ const README_GROUP = {
     home: DISCOVERY_SCENES.home,
     toolDetail: TOOL_SCENES.toolDetail,
     chat: { ...NEIGHBOR_SCENES.chat, steps: ["Not now"] },
-    requestDetail: LOAN_SCENES.approved,
+    requestDetail: LOAN_SCENES.requested,
     requestsDark: LOAN_SCENES.outgoing,
   },
 };

@@ -29,10 +29,10 @@ export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: Search
   const distance = formatDistance(tool.distanceKm, distanceUnit);
   const labels = [
     tool.name,
-    STATUS_LABELS[tool.status],
-    tool.ownerRatingCount > 0 && formatRatingSummary(tool.ownerRatingAvg, tool.ownerRatingCount),
     distance,
     `zip ${tool.zip}`,
+    STATUS_LABELS[tool.status],
+    tool.ownerRatingCount > 0 && formatRatingSummary(tool.ownerRatingAvg, tool.ownerRatingCount),
   ];
   return (
     <Touchable
@@ -45,10 +45,10 @@ export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: Search
         <Text variant="label" numberOfLines={2}>
           {tool.name}
         </Text>
-        <ToolBadges tool={tool} />
         <Text variant="caption" color="muted">
           {distance} · Zip&nbsp;{tool.zip}
         </Text>
+        <ToolBadges tool={tool} />
       </View>
       <View className="w-[24%] overflow-hidden border-l border-border bg-subtle">
         <MapView

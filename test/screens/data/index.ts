@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { delay, memoize } from "es-toolkit";
 
 import { getMemberPath } from "@domain/common/paths";
 
@@ -26,8 +26,18 @@ const ARRANGERS = {
   longest: arrangeLongestData,
 };
 
+/** Jobs copy ratings to tools and deliver each SOS. */
+async function waitForQueuedJobs(db) {
+  for (const job of await db.collection("jobs").listDocuments()) {
+    while ((await job.get()).exists) await delay(200);
+  }
+}
+
 /** Arranges the data of `viewer` on the emulators, once. Resolves to `{ member, links }`. */
 export const arrangeViewerData = memoize(async (viewer) => {
   const server = getEmulatorServer();
-  return ARRANGERS[viewer]({ ...server, neighborhood: await reserveNeighborhood(server.db) });
+  const neighborhood = await reserveNeighborhood(server.db);
+  const data = await ARRANGERS[viewer]({ ...server, neighborhood });
+  await waitForQueuedJobs(server.db);
+  return data;
 });
