@@ -26,10 +26,17 @@ const ARRANGERS = {
   longest: arrangeLongestData,
 };
 
+const JOB_TIMEOUT_MS = 60_000;
+
 /** Jobs copy ratings to tools and deliver each SOS. */
 async function waitForQueuedJobs(db) {
+  const deadline = Date.now() + JOB_TIMEOUT_MS;
   for (const job of await db.collection("jobs").listDocuments()) {
-    while ((await job.get()).exists) await delay(200);
+    while ((await job.get()).exists) {
+      if (Date.now() > deadline)
+        throw new Error(`${job.path} is still queued after ${JOB_TIMEOUT_MS} ms.`);
+      await delay(200);
+    }
   }
 }
 
