@@ -127,7 +127,7 @@ test("Messages lists chats with unread counts until they are read", async ({ ser
   const page = await openApp(ana);
 
   await getButton(page, "Messages, 3 unread").click();
-  await expect(page.getByRole("button", { name: /^(Ben|Cal),/ })).toHaveText([
+  await expect(page.getByRole("button", { name: /^(Ben|Cal) / })).toHaveText([
     /Nice roses/,
     /See you at five/,
   ]);
