@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import fc from "fast-check";
 
-import { FINDER_MAX_COUNT, REGION_MAX_COUNT } from "@/services/nearby/nearestToolFinder";
+import { FINDER_MAX_COUNT, PILE_PAGE_SIZE } from "@/services/nearby/nearestToolFinder";
 import { createBrowseFinder, createSearchFinder } from "@/services/nearby/finders";
 import { getDestinationPoint } from "@domain/common/geo";
 import { matchesSearch } from "@domain/search/query";
@@ -111,7 +111,7 @@ test("Search equals brute force", async () => {
 test("only one page of a pile of 20,000 tools on one point is downloaded", async () => {
   const database = createDatabase(CITY_CENTER, [{ distanceKm: 1, bearing: 40, toolCount: 20_000 }]);
   await createFinder(database).findNearest(30);
-  expect(database.usage.documentCount).toBe(REGION_MAX_COUNT);
+  expect(database.usage.documentCount).toBe(PILE_PAGE_SIZE);
 });
 
 test("asking again for the same count reads nothing", async () => {

@@ -42,6 +42,8 @@ interface UnreadRegion {
 
 /** The most tools that one query returns. */
 export const REGION_MAX_COUNT = 120;
+/** The page size in a crowded region that is too small to split. One page fills a Search. */
+export const PILE_PAGE_SIZE = 50;
 /** A finder starts no query once it holds this many tools. */
 export const FINDER_MAX_COUNT = 3000;
 /** About 300 m. A crowded region this small is read with cursors, as a point cannot be split. */
@@ -176,21 +178,20 @@ export class NearestToolFinder {
 
   private async splitOrReadRegion(unread: UnreadRegion): Promise<void> {
     const { region, estimatedCount } = unread;
-    if (
-      estimatedCount === REGION_MAX_COUNT &&
-      getLongestSideDegrees(region.box) > MIN_SPLIT_DEGREES
-    ) {
+    const isCrowded = estimatedCount === REGION_MAX_COUNT;
+    if (isCrowded && getLongestSideDegrees(region.box) > MIN_SPLIT_DEGREES) {
       for (const box of splitBox(region.box)) this.addRegion({ ...region, box });
     } else {
-      await this.source.read(region, REGION_MAX_COUNT, (tools) => this.storeTools(region, tools));
+      const maxCount = isCrowded ? PILE_PAGE_SIZE : REGION_MAX_COUNT;
+      await this.source.read(region, maxCount, (tools) => this.storeTools(region, tools, maxCount));
     }
     this.unreadRegions.delete(unread);
   }
 
-  private storeTools(region: Region, tools: Tool[]): void {
+  private storeTools(region: Region, tools: Tool[], maxCount: number): void {
     const acceptedTools = tools.filter(this.request.isAccepted);
     this.readRegions.set(region, { readCount: tools.length, acceptedTools });
-    const lastTool = tools[REGION_MAX_COUNT - 1];
+    const lastTool = tools[maxCount - 1];
     if (!lastTool) return;
     // The rest of the last point is a region of its own, so that a large pile can be skipped.
     const point = getPickupPoint(lastTool);
