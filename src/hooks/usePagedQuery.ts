@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useLiveQuery } from "@/context/useLiveQuery";
@@ -21,6 +22,7 @@ export function usePagedQuery<Item>(
   createQuery: (maxCount: number) => DataQuery<Item[]>,
   pageSize = DEFAULT_PAGE_SIZE,
 ): PagedQueryResult<Item> {
+  const navigation = useNavigation();
   const firstPageQuery = createQuery(pageSize);
   const [lastWindow, setLastWindow] = useState<PageWindow<Item>>();
   const pageWindow = lastWindow?.firstPageKey === firstPageQuery.key ? lastWindow : undefined;
@@ -34,6 +36,8 @@ export function usePagedQuery<Item>(
   const hasMore = result.data ? result.data.length >= maxCount : pageWindow !== undefined;
 
   function loadMore() {
+    // A hidden list measures its rows as empty, and would ask for one page after another.
+    if (!navigation.isFocused()) return;
     if (result.status === "error") result.refresh();
     if (!result.data || !hasMore) return;
     const firstPageKey = firstPageQuery.key;

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { NearbyTool } from "@domain/search/nearestFirst";
@@ -23,6 +24,7 @@ function useAreaTools(
   area: BrowseArea | null,
   createQuery: typeof createBrowseQuery,
 ): NearbyToolsResult {
+  const navigation = useNavigation();
   const { blockedIds } = useCurrentMember().account;
   const offlineTools = useOfflineTools();
   const { data: pages, ...result } = useLiveQuery(area && createQuery({ ...area, blockedIds }));
@@ -41,7 +43,7 @@ function useAreaTools(
   }
 
   function loadMore() {
-    if (!pages?.loadMore || !result.isSynced) return;
+    if (!pages?.loadMore || !result.isSynced || !navigation.isFocused()) return;
     setExtendedPages(pages);
     pages.loadMore();
   }
