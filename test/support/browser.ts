@@ -4,6 +4,7 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 
 import { createEmulatorClient } from "../../dev/firebaseClient";
 import { TEST_ADDRESS } from "../../dev/runtime/environment";
+import { trackFirestoreListeners } from "../../dev/runtime/firestoreListeners";
 import { getEmulatorServer } from "./emulatorServer";
 import { reserveNeighborhood } from "./neighborhoods";
 
@@ -71,6 +72,7 @@ export function getText(page, text, options) {
 
 export const test = baseTest.extend({
   /** The emulators, with a neighborhood for this test alone. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   server: async ({}, provide) => {
     const server = getEmulatorServer();
     await provide({ ...server, neighborhood: await reserveNeighborhood(server.db) });
@@ -91,7 +93,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       const patterns = [];
-      contexts.push(context);
+      contexts.push({ context, removeListeners: trackFirestoreListeners(context) });
       expectedErrorPatterns.set(context, patterns);
 
       function recordError(text) {
@@ -112,9 +114,10 @@ export const test = baseTest.extend({
     });
 
     const unexpectedErrors = [...errors];
-    for (const context of contexts) {
+    for (const { context, removeListeners } of contexts) {
       await context.unrouteAll({ behavior: "ignoreErrors" });
       await context.close();
+      await removeListeners();
     }
     expect(unexpectedErrors).toEqual([]);
   },
