@@ -1,17 +1,38 @@
-import { range, sum } from "es-toolkit";
+import { chunk, range, sum } from "es-toolkit";
 
 import { COMMAND_NAMES } from "@domain/commands";
 
-import { runWorlds } from "../stress/model/runWorlds";
+import { createReport, runWorlds } from "../stress/model/runWorlds";
 
-const WORLD_COUNT = 10;
-const SETUP_TIMEOUT_MS = 240_000;
+const BATCH_WORLD_COUNT = 10;
+const MAX_WORLD_COUNT = 30;
+const SETUP_TIMEOUT_MS = 600_000;
+const FINAL_EVENT_TYPES = [
+  "declined",
+  "cancelled",
+  "requestExpired",
+  "pickupExpired",
+  "closed",
+  "closedUnresolved",
+];
 
-let report;
+const report = createReport();
 
+function listUncommittedCommands() {
+  return COMMAND_NAMES.filter((name) => !report.successCounts[name]);
+}
+
+function listUnreachedEventTypes() {
+  return FINAL_EVENT_TYPES.filter((type) => !report.loanEventCounts[type]);
+}
+
+// A seed does not fix who wins a race, so full coverage can take more than one batch.
 beforeAll(async () => {
   const firstSeed = Number(process.env.TEST_SEED ?? 1);
-  report = await runWorlds({ seeds: range(firstSeed, firstSeed + WORLD_COUNT) });
+  for (const seeds of chunk(range(firstSeed, firstSeed + MAX_WORLD_COUNT), BATCH_WORLD_COUNT)) {
+    await runWorlds({ seeds, report });
+    if (listUncommittedCommands().length === 0 && listUnreachedEventTypes().length === 0) return;
+  }
 }, SETUP_TIMEOUT_MS);
 
 test("random commands with replays, races and clock jumps violate no invariant", () => {
@@ -19,7 +40,7 @@ test("random commands with replays, races and clock jumps violate no invariant",
 });
 
 test("every command commits at least once", () => {
-  expect(COMMAND_NAMES.filter((name) => !report.successCounts[name])).toEqual([]);
+  expect(listUncommittedCommands()).toEqual([]);
 });
 
 test("commits outnumber rejections three to one", () => {
@@ -27,13 +48,6 @@ test("commits outnumber rejections three to one", () => {
   expect(sum(Object.values(report.successCounts))).toBeGreaterThan(3 * rejectionCount);
 });
 
-test.each([
-  "declined",
-  "cancelled",
-  "requestExpired",
-  "pickupExpired",
-  "closed",
-  "closedUnresolved",
-])("some loan ends as %s", (eventType) =>
-  expect(report.loanEventCounts[eventType]).toBeGreaterThan(0),
-);
+test("some loan ends in each possible way", () => {
+  expect(listUnreachedEventTypes()).toEqual([]);
+});

@@ -39,12 +39,8 @@ async function runWorld(seed, report) {
   }
 }
 
-/**
- * Sends random commands to the real handlers, in one world for each of `seeds`.
- * `concurrency` worlds run at once, since a lock conflict idles a world for seconds.
- */
-export async function runWorlds({ seeds, concurrency = seeds.length }) {
-  const report = {
+export function createReport() {
+  return {
     commandCount: 0,
     violations: [],
     successCounts: {},
@@ -52,6 +48,13 @@ export async function runWorlds({ seeds, concurrency = seeds.length }) {
     stepCounts: {},
     loanEventCounts: {},
   };
+}
+
+/**
+ * Sends random commands to the real handlers, in one world for each of `seeds`.
+ * `concurrency` worlds run at once, since a lock conflict idles a world for seconds.
+ */
+export async function runWorlds({ seeds, concurrency = seeds.length, report = createReport() }) {
   const remainingSeeds = [...seeds];
   async function runRemainingWorlds() {
     while (remainingSeeds.length > 0) await runWorld(remainingSeeds.shift(), report);
