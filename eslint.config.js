@@ -35,7 +35,7 @@ function restrictSourceImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["**/.expo", ".cache", "dist", "**/functions/lib", "test-results"]),
+  globalIgnores(["**/.expo", ".cache", "**/dist", "**/functions/lib", "test-results"]),
   expoConfig,
   {
     rules: {

@@ -11,7 +11,7 @@ export const domainErrorCodeSchema = z.enum([
   "unauthenticated",
 ]);
 
-export type DomainErrorCode = z.infer<typeof domainErrorCodeSchema>;
+type DomainErrorCode = z.infer<typeof domainErrorCodeSchema>;
 
 /** A violated product rule. `message` is user-facing; `field` names the input that caused it. */
 export class DomainError extends Error {

@@ -15,7 +15,7 @@ const RETRY_BASE_DELAY_MS = 250;
 const RETRY_MAX_DELAY_MS = 60_000;
 const QUEUED = { status: "queued" } as const;
 
-export type SubmitOutcome<Result> = { status: "sent"; result: Result } | { status: "queued" };
+type SubmitOutcome<Result> = { status: "sent"; result: Result } | { status: "queued" };
 type AttemptOutcome = SubmitOutcome<unknown> | { status: "rejected"; error: DomainError };
 
 /** Clears the photo URLs too, since the server deletes an upload that stays unused for days. */

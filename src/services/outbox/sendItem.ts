@@ -12,7 +12,7 @@ import type { Services } from "../core/services";
 import { uploadPhoto } from "../core/uploadPhoto";
 import type { OutboxStore } from "./outboxStore";
 
-export interface SendContext {
+interface SendContext {
   services: Services;
   store: OutboxStore;
   uid: string;
