@@ -1,8 +1,8 @@
 import { range } from "es-toolkit";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION: CSSAnimationProperties<ViewStyle> = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: "800ms",
   animationDirection: "alternate",
