@@ -66,7 +66,8 @@ export class LiveQueries {
       subscription.referenceCount -= 1;
       if (subscription.referenceCount > 0) return;
       subscription.unsubscribe();
-      this.subscriptions.delete(query.key);
+      // Otherwise a revisit would render the old data as synced, and then again as not synced.
+      if (this.subscriptions.delete(query.key)) this.updateState(query, { isSynced: false });
     };
   }
 

@@ -144,3 +144,10 @@ test("the failure of a released listener does not mark its successor", async () 
   await pendingFailure;
   expect(liveQueries.getState(query).hasFailed).toBe(false);
 });
+
+test("a released query keeps its data, and is no longer synced", () => {
+  const release = liveQueries.retain(query);
+  emitData(["Drill"]);
+  release();
+  expect(liveQueries.getState(query)).toMatchObject({ data: ["Drill"], isSynced: false });
+});
