@@ -71,7 +71,7 @@ function printWelcome(address: EmulatorAddress): void {
   if (host !== LOOPBACK_HOST) console.log(`In Expo Go, open exp://${host}:${ports.app}`);
   console.log(`\nTest logins, all with the password "${TEST_PASSWORD}":`);
   for (const key of MEMBER_KEYS) {
-    console.log(`  ${getEmail(key).padEnd(20)}${MEMBERS[key].displayName}`);
+    console.log(`  ${getEmail(key).padEnd(24)}${MEMBERS[key].displayName}`);
   }
   console.log("\nPress Ctrl-C to stop. The data is kept for the next run.\n");
 }

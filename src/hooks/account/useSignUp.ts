@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { use, useState } from "react";
+import { use, useEffect, useState } from "react";
 import { z } from "zod";
 
 import { DomainError } from "@domain/common/errors";
@@ -10,6 +10,7 @@ import { getHomePinError } from "@domain/members/home";
 import { useServices } from "@/context/ServicesContext";
 import { SessionContext } from "@/context/SessionContext";
 import { beginSignUp, readProfileDraft } from "@/services/account/signUp";
+import { createAccountQuery, createOwnMemberQuery } from "@/services/core/currentMember";
 import { showToast } from "@/utils/toast";
 
 import { useCommand } from "../useCommand";
@@ -32,10 +33,24 @@ function useInterruptedSession() {
   return interruptedSession;
 }
 
+/**
+ * Reads the new profile again. Its listeners open just as it is written, and the Firestore emulator
+ * can miss a write that commits while a listener opens.
+ */
+function useProfileRefresh(isProfileCreated: boolean) {
+  const session = use(SessionContext);
+  useEffect(() => {
+    if (!isProfileCreated || !session) return;
+    session.liveQueries.restart(createOwnMemberQuery(session.uid).key);
+    session.liveQueries.restart(createAccountQuery(session.uid).key);
+  }, [isProfileCreated, session]);
+}
+
 /** The state of both sign-up steps, kept together so that going back loses nothing. */
 export function useSignUp() {
   const services = useServices();
   const createProfile = useCommand("createProfile");
+  useProfileRefresh(createProfile.isSuccess);
   const interruptedSession = useInterruptedSession();
   const [draft] = useState(() => interruptedSession && readProfileDraft(interruptedSession));
   const [step, setStep] = useState<"profile" | "account">("profile");
