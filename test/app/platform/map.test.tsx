@@ -9,6 +9,9 @@ import { toRegion } from "@platform/map/regions";
 
 import { animateToRegion } from "../../support/nativeMapMock";
 
+jest.mock("react-native/Libraries/Utilities/Appearance");
+
+const [changeAppearance] = Appearance.addChangeListener.mock.lastCall;
 const MapView = createMapView("google");
 const portland = { lat: 45.48, lng: -122.64 };
 const austin = { lat: 30.24, lng: -97.77 };
@@ -38,7 +41,7 @@ const getMarker = () => screen.getByTestId("native-marker");
 
 beforeEach(() => {
   jest.useFakeTimers().clearAllMocks();
-  jest.spyOn(Appearance, "getColorScheme").mockReturnValue("light");
+  changeAppearance({ colorScheme: "light" });
 });
 
 test("fits the camera's radius in both directions", () => {
@@ -143,9 +146,10 @@ test("caps the count that a cluster shows", () => {
   expect(screen.getByText("99+")).toHaveStyle({ fontFamily: "Poppins_600SemiBold", fontSize: 14 });
 });
 
-test("uses the dark colors in dark mode", () => {
-  Appearance.getColorScheme.mockReturnValue("dark");
+test("follows a change to dark mode", () => {
   render(<TestMap />);
+
+  act(() => changeAppearance({ colorScheme: "dark" }));
 
   expect(getNativeMap().props.customMapStyle[0].stylers).toEqual([
     { color: THEME_COLORS.dark.subtle },
