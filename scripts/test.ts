@@ -9,16 +9,24 @@ const [suite, ...runnerArgs] = process.argv.slice(2);
 const includesJest = suite !== "playwright";
 const includesPlaywright = suite !== "jest";
 
+/** A failure sets the exit code, and lets the other runner report too. */
+async function runTestRunner(name: string, args: string[]): Promise<void> {
+  await runProcess({ command: getPackageBinary(name), args }).catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  });
+}
+
 async function startEmulatorsAndRunJest(): Promise<void> {
   await startEmulators(TEST_ADDRESS);
-  if (includesJest) await runProcess({ command: getPackageBinary("jest"), args: runnerArgs });
+  if (includesJest) await runTestRunner("jest", runnerArgs);
 }
 
 async function runTests(): Promise<void> {
   await Promise.all([startEmulatorsAndRunJest(), includesPlaywright && exportWebBuild()]);
   if (includesPlaywright) {
     await serveWebBuild(TEST_ADDRESS);
-    await runProcess({ command: getPackageBinary("playwright"), args: ["test", ...runnerArgs] });
+    await runTestRunner("playwright", ["test", ...runnerArgs]);
   }
 }
 
