@@ -123,7 +123,7 @@ test("a paused tool leaves the open search, map and list", async ({ server, open
   await expect(getButton(page, "Froe, 2 km")).toBeVisible();
   await getButton(page, "Search tools").click();
   await getField(page, "Search tools").fill("froe");
-  await expect(getToolButton(page, "Froe, Available")).toBeVisible();
+  await expect(getToolButton(page, "Froe, 2 km, zip")).toBeVisible();
 
   await server.runCommand(owner, "setToolPaused", { toolId: tools[0].id, paused: true });
 

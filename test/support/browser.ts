@@ -75,7 +75,17 @@ export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   server: async ({}, provide) => {
     const server = getEmulatorServer();
-    await provide({ ...server, neighborhood: await reserveNeighborhood(server.db) });
+    const toolIds = [];
+    async function runCommand(member, command, ...args) {
+      const result = await server.runCommand(member, command, ...args);
+      if (command === "saveTool") toolIds.push(result.toolId);
+      return result;
+    }
+
+    await provide({ ...server, runCommand, neighborhood: await reserveNeighborhood(server.db) });
+
+    // Search covers every neighborhood, so a retry would find the tools of the failed attempt.
+    await Promise.all(toolIds.map((toolId) => server.db.doc(`tools/${toolId}`).delete()));
   },
 
   /**
