@@ -113,8 +113,12 @@ export class LiveQueries {
         if (isActive) this.updateState(query, { isSynced: false, hasFailed: true });
         // When offline, `restartFailed` follows the reconnection.
         if (!isOnline) return;
-        if (!transientErrorSchema.safeParse(error).success) return reportError(error);
-        setTimeout(() => isActive && this.restart(query.key), RETRY_DELAY_MS);
+        setTimeout(() => {
+          // A suspension or password reset denies every query just before the screens release it.
+          if (!isActive) return;
+          if (transientErrorSchema.safeParse(error).success) this.restart(query.key);
+          else reportError(error);
+        }, RETRY_DELAY_MS);
       },
     });
 

@@ -123,7 +123,16 @@ test("a listener that failed offline restarts on reconnection", async () => {
 test("a listener's failure while online is reported", async () => {
   liveQueries.retain(query);
   await emitError();
+  await jest.advanceTimersByTimeAsync(2000);
   expect(services.reportError).toHaveBeenCalledTimes(1);
+});
+
+test("a denial just before the listener's release is not reported", async () => {
+  const release = liveQueries.retain(query);
+  await emitError("permission-denied");
+  release();
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(services.reportError).not.toHaveBeenCalled();
 });
 
 test("a request lost in an outage that the probe missed is retried, not reported", async () => {
