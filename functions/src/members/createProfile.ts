@@ -1,5 +1,5 @@
 import { DomainError } from "@domain/common/errors";
-import { getAccountPath, getMemberPath } from "@domain/common/paths";
+import { getAccountPath, getMemberPath, getPreferencesPath } from "@domain/common/paths";
 import type { Account } from "@domain/members/account";
 import type { Member } from "@domain/members/member";
 
@@ -44,5 +44,7 @@ export const createProfile: CommandHandler<"createProfile"> = async (context, in
     inviteCode,
     blockedIds: [],
   } satisfies Account);
+  // Created now, since the emulator can miss the creation of a document that has a listener.
+  transaction.create(getPreferencesPath(caller.uid), {});
   return { zip: area.zip, inviterName: inviter?.displayName };
 };

@@ -1,5 +1,10 @@
 import { getDistanceKm } from "@domain/common/geo";
-import { getAccountPath, getMemberPath, getNoticesPath } from "@domain/common/paths";
+import {
+  getAccountPath,
+  getMemberPath,
+  getNoticesPath,
+  getPreferencesPath,
+} from "@domain/common/paths";
 import { getHomePoint } from "@domain/members/account";
 import { memberSchema } from "@domain/members/member";
 
@@ -24,6 +29,11 @@ it("stores only the public fields in the member document", async () => {
   const member = await server.readDocument(getMemberPath(uid));
   expect(member).toMatchObject({ displayName: "Ana Ruiz", zip: "97202", status: "active" });
   expect(Object.keys(member).sort()).toEqual(Object.keys(memberSchema.parse(member)).sort());
+});
+
+it("creates an empty preferences document", async () => {
+  const { uid } = await createMember(server);
+  expect(await server.readDocument(getPreferencesPath(uid))).toEqual({ id: "preferences" });
 });
 
 it("uses the zip's center as home without a pin", async () => {
