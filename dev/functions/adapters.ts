@@ -9,10 +9,12 @@ export const MAILBOX_COLLECTION = "devMailbox";
 export const PUSH_OUTBOX_COLLECTION = "devPushOutbox";
 
 export function createDevServerAdapters(db: Firestore): ServerAdapters {
+  const mediaUrl = `${process.env.FUNCTIONS_URL}/media`;
   return {
     fileStore: createFirestoreFileStore(db),
-    mediaUrl: `${process.env.FUNCTIONS_URL}/media`,
-    isExternalPhotoAllowed: (url) => process.env.MEDIA_STORE === "local" && !url.startsWith("http"),
+    mediaUrl,
+    isExternalPhotoAllowed: (url) =>
+      process.env.MEDIA_STORE === "local" && !url.startsWith(mediaUrl),
     photoClassifier: createPhotoClassifier(process.env.PHOTO_MODEL ?? ""),
     mailSender: {
       async send(mail) {
