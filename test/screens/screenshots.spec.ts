@@ -1,8 +1,18 @@
 import { test } from "../support/browser";
-import { setAppearance, VIEWPORTS, visitScenes } from "./browserScenes";
+import { setAppearance, VIEWPORTS, visitScenes, waitForPaint } from "./browserScenes";
+import { scaleText } from "./scaleText";
 import { SCENE_GROUPS } from "./scenes";
 
 const OUTPUT_DIRECTORY = "screenshots";
+const LARGE_FONT_SCALE = 2;
+
+async function captureLargeText(page, fileName) {
+  await setAppearance(page, VIEWPORTS.large, "light");
+  const restoreText = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
+  await waitForPaint(page);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/large-text/${fileName}.png` });
+  await restoreText.evaluate((restore) => restore());
+}
 
 async function captureScene(page, fileName) {
   for (const viewport of [VIEWPORTS.large, VIEWPORTS.small]) {
@@ -12,7 +22,7 @@ async function captureScene(page, fileName) {
       await page.screenshot({ path });
     }
   }
-  await page.setViewportSize(VIEWPORTS.large);
+  await captureLargeText(page, fileName);
 }
 
 for (const group of SCENE_GROUPS) {
