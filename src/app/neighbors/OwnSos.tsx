@@ -8,7 +8,7 @@ import { SosCard } from "@/components/neighbors/SosCard";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
-import { StatTile } from "@/components/ui/StatTile";
+import { StatRow } from "@/components/ui/StatRow";
 import { Text } from "@/components/ui/Text";
 import { useSosReplies } from "@/hooks/neighbors/useSos";
 
@@ -61,13 +61,15 @@ export function OwnSos({ sos, now, header }: { sos: Sos; now: Date; header?: Rea
         <View className="gap-4">
           {header}
           <SosCard sos={sos} status={status} now={now}>
-            <View className="flex-row gap-2">
-              <StatTile
-                value={recipientCount}
-                label={recipientCount === 1 ? "neighbor reached" : "neighbors reached"}
-              />
-              <StatTile value={replyCount} label={replyCount === 1 ? "reply" : "replies"} />
-            </View>
+            <StatRow
+              stats={[
+                {
+                  value: recipientCount,
+                  label: recipientCount === 1 ? "neighbor reached" : "neighbors reached",
+                },
+                { value: replyCount, label: replyCount === 1 ? "reply" : "replies" },
+              ]}
+            />
             {isOpen && (
               <>
                 <CloseSosButton sosId={sos.id} />

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { StatTile } from "@/components/ui/StatTile";
+import { StatRow } from "@/components/ui/StatRow";
 import { Text } from "@/components/ui/Text";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 
@@ -41,11 +41,13 @@ export function GarageScreen() {
               onPress={() => navigation.navigate("ToolEditor")}
             />
           </View>
-          <View className="flex-row gap-2">
-            <StatTile value={member.toolCount} label="Listed" />
-            <StatTile value={member.lentCount} label="Lent" />
-            <StatTile value={member.borrowedCount} label="Borrowed" />
-          </View>
+          <StatRow
+            stats={[
+              { value: member.toolCount, label: "Listed" },
+              { value: member.lentCount, label: "Lent" },
+              { value: member.borrowedCount, label: "Borrowed" },
+            ]}
+          />
           <SegmentedControl options={SECTION_OPTIONS} value={section} onChange={setSection} />
         </View>
       }

@@ -11,10 +11,17 @@ interface PhotoStripProps {
   label: string;
   /** Sets each thumbnail's size. */
   photoClassName?: string;
+  /** Loads the full photos, for sizes at which a thumbnail blurs. */
+  isFullSize?: boolean;
 }
 
 /** Read-only thumbnails that open full screen. */
-export function PhotoStrip({ urls, label, photoClassName = "size-16" }: PhotoStripProps) {
+export function PhotoStrip({
+  urls,
+  label,
+  photoClassName = "size-16",
+  isFullSize,
+}: PhotoStripProps) {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
   return (
@@ -26,7 +33,7 @@ export function PhotoStrip({ urls, label, photoClassName = "size-16" }: PhotoStr
           onPress={() => setViewedIndex(index)}
           className={photoClassName}
         >
-          <Photo url={url} className="flex-1 rounded-xl" />
+          <Photo url={url} isFullSize={isFullSize} className="flex-1 rounded-xl" />
         </Touchable>
       ))}
       {viewedIndex !== null && (

@@ -5,16 +5,18 @@ import type { Tool } from "@domain/tools/tool";
 
 import { Pill } from "../ui/Pill";
 import { Section } from "../ui/Section";
-import { StatTile } from "../ui/StatTile";
+import { StatRow } from "../ui/StatRow";
 import { Text } from "../ui/Text";
 
 export function ToolFacts({ tool }: { tool: Tool }) {
   return (
     <>
-      <View className="flex-row gap-2">
-        <StatTile value={CATEGORY_LABELS[tool.category]} label="Category" />
-        <StatTile value={CONDITION_LABELS[tool.condition]} label="Condition" />
-      </View>
+      <StatRow
+        stats={[
+          { value: CATEGORY_LABELS[tool.category], label: "Category" },
+          { value: CONDITION_LABELS[tool.condition], label: "Condition" },
+        ]}
+      />
       {tool.description !== "" && (
         <Section title="About this tool">
           <Text selectable>{tool.description}</Text>

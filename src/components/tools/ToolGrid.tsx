@@ -1,12 +1,13 @@
 import type { ComponentProps } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { Tool } from "@domain/tools/tool";
 
 import { QueryList } from "../ui/QueryList";
 import { ToolCard } from "./ToolCard";
 
-const COLUMN_COUNT = 2;
+/** Below this window width, divided by the font scale, two columns break the words of a name. */
+const TWO_COLUMN_MIN_WIDTH = 250;
 
 interface ToolGridProps<Item> extends Omit<ComponentProps<typeof QueryList<Item>>, "renderItem"> {
   getDistanceLabel?: (tool: Item) => string;
@@ -14,20 +15,22 @@ interface ToolGridProps<Item> extends Omit<ComponentProps<typeof QueryList<Item>
   onPressTool: (tool: Item) => void;
 }
 
-/** A full-screen, two-column `QueryList` of tool cards. */
+/** A full-screen `QueryList` of tool cards: two columns, or one with a very large font. */
 export function ToolGrid<Item extends Tool>({
   getDistanceLabel,
   isOwnerHidden,
   onPressTool,
   ...listProps
 }: ToolGridProps<Item>) {
+  const { width, fontScale } = useWindowDimensions();
+  const columnClasses = width / fontScale < TWO_COLUMN_MIN_WIDTH ? [""] : ["pr-1.5", "pl-1.5"];
   return (
     <QueryList
       skeleton="grid"
-      numColumns={COLUMN_COUNT}
+      numColumns={columnClasses.length}
       keyExtractor={(tool) => tool.id}
       renderItem={({ item: tool, index }) => (
-        <View className={`grow pb-3 ${index % COLUMN_COUNT === 0 ? "pr-1.5" : "pl-1.5"}`}>
+        <View className={`grow pb-3 ${columnClasses[index % columnClasses.length]}`}>
           <ToolCard
             tool={tool}
             distanceLabel={getDistanceLabel?.(tool)}

@@ -23,6 +23,7 @@ export function Banner({ tone = "info", icon, title, message, children }: Banner
     >
       <View className="flex-row gap-2.5">
         <Icon
+          isInline
           name={icon ?? (isAlert ? "alert-circle" : "information-circle")}
           size={20}
           color={color}

@@ -6,14 +6,17 @@ import { Touchable } from "./Touchable";
 const VARIANTS = {
   primary: { classes: "bg-primary", color: "on-primary" },
   secondary: { classes: "bg-primary-soft", color: "primary-strong" },
-  outline: { classes: "border border-border bg-surface", color: "foreground" },
+  outline: { classes: "border border-outline/60 bg-surface", color: "foreground" },
   text: { classes: "", color: "primary-strong" },
   danger: { classes: "bg-danger", color: "on-danger" },
   dangerText: { classes: "", color: "danger" },
 } as const;
 
 /** A disabled button stays legible, since its label often says what is missing. */
-const DISABLED_STYLE = { classes: "bg-subtle", color: "muted" } as const;
+function getDisabledStyle(variant: keyof typeof VARIANTS) {
+  const hasBackground = VARIANTS[variant].classes !== "";
+  return { classes: hasBackground ? "bg-subtle" : "", color: "muted" } as const;
+}
 
 const SIZE_CLASSES = { large: "min-h-14 px-5", small: "px-3" };
 
@@ -41,7 +44,7 @@ export function Button({
   accessibilityLabel = label,
   className = "",
 }: ButtonProps) {
-  const { classes, color } = isDisabled ? DISABLED_STYLE : VARIANTS[variant];
+  const { classes, color } = isDisabled ? getDisabledStyle(variant) : VARIANTS[variant];
   const isLarge = size === "large";
   return (
     <Touchable
@@ -55,7 +58,7 @@ export function Button({
         <Spinner color={color} />
       ) : (
         <>
-          {icon && <Icon name={icon} size={isLarge ? 20 : 18} color={color} />}
+          {icon && <Icon isInline name={icon} size={isLarge ? 20 : 18} color={color} />}
           <Text
             variant={isLarge ? "bodyStrong" : "label"}
             color={color}

@@ -32,8 +32,8 @@ export function CalendarDay({
     date === startDate && "rounded-l-xl",
     date === endDate && "rounded-r-xl",
   ];
-  const restingClass = isUnavailable ? "mx-px bg-warning-soft" : "";
-  const restingColor = isUnavailable ? "warning" : "foreground";
+  const restingClass = isUnavailable ? "mx-px bg-subtle" : "";
+  const restingColor = isUnavailable ? "muted" : "foreground";
 
   return (
     <Pressable

@@ -14,7 +14,7 @@ export function DocumentFallback({
   ...emptyStateProps
 }: DocumentFallbackProps) {
   return (
-    <Screen>
+    <Screen contentClassName={query.status === "loading" ? "p-4" : "justify-center p-4 pb-16"}>
       {query.status === "ready" ? (
         <EmptyState {...emptyStateProps} />
       ) : (

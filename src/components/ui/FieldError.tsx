@@ -11,8 +11,8 @@ export function FieldError({ message }: { message?: string }) {
 
   if (!message) return null;
   return (
-    <View role="alert" className="flex-row gap-1.5">
-      <Icon name="alert-circle" size={18} color="danger" />
+    <View role="alert" className="flex-row items-center gap-1.5">
+      <Icon isInline name="alert-circle" size={18} color="danger" />
       <Text variant="small" color="danger" className="flex-1">
         {message}
       </Text>

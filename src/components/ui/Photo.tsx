@@ -7,15 +7,14 @@ import { Icon } from "./Icon";
 
 interface PhotoProps {
   url: string;
-  /** Omit it where text beside the photo already names the subject. */
-  accessibilityLabel?: string;
   /** Loads the full photo in place of its thumbnail. */
   isFullSize?: boolean;
   /** Sets the size and corner radius. */
   className: string;
 }
 
-export function Photo({ url, accessibilityLabel = "", isFullSize, className }: PhotoProps) {
+/** Decorative: the text beside it or the control around it carries the accessible label. */
+export function Photo({ url, isFullSize, className }: PhotoProps) {
   const thumbnail = { uri: getThumbnailUrl(url) };
   return (
     <View className={`items-center justify-center overflow-hidden bg-subtle ${className}`}>
@@ -26,8 +25,7 @@ export function Photo({ url, accessibilityLabel = "", isFullSize, className }: P
         placeholderContentFit="cover"
         recyclingKey={url}
         cachePolicy="memory-disk"
-        accessible={accessibilityLabel !== ""}
-        accessibilityLabel={accessibilityLabel}
+        accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -16,7 +16,7 @@ export function Pill({ label, tone = "neutral", icon }: PillProps) {
     <View
       className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-[3px] ${backgroundClass}`}
     >
-      {icon && <Icon name={icon} size={13} color={color} />}
+      {icon && <Icon isInline name={icon} size={13} color={color} />}
       <Text variant="captionStrong" color={color} className="shrink">
         {label}
       </Text>

@@ -20,7 +20,7 @@ export function RatingLabel({ average, count }: { average: number; count: number
       aria-label={formatRatingSummary(average, count)}
       className="flex-row items-center gap-1"
     >
-      <Icon name="star" size={13} color="accent" />
+      <Icon isInline name="star" size={13} color="accent" />
       <Text variant="captionStrong">{formatRating(average)}</Text>
       <Text variant="caption" color="muted">
         ({count})

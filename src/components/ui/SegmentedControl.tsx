@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { Badge } from "./Badge";
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { COMPACT_MAX_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value> {
@@ -27,10 +27,15 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-xl border px-2 ${isSelected ? "border-border bg-background" : "border-transparent"}`}
+            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-xl border px-2 ${isSelected ? "border-border bg-background dark:bg-border" : "border-transparent"}`}
           >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <Text variant="label" color={color} className="shrink text-center">
+            {option.icon && <Icon isInline name={option.icon} size={18} color={color} />}
+            <Text
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              className="shrink text-center"
+            >
               {option.label}
             </Text>
             <Badge count={option.badgeCount ?? 0} />

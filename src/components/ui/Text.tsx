@@ -25,12 +25,24 @@ const COLOR_CLASSES = {
   "on-scrim": "text-on-scrim",
 };
 
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
 export const MAX_FONT_SCALE = 2;
+/** For a control that must fit on one line, or an icon beside text. */
+export const COMPACT_MAX_FONT_SCALE = 1.5;
+
+/** Headings scale less than body text, as the system's own text styles do. */
+const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  bar: 1.7,
+  heading: 1.8,
+};
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: TextColor;
 }
 
@@ -42,7 +54,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={HEADING_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     />

@@ -40,11 +40,15 @@ export function ToggleRow({ role, label, description, isChecked, onChange }: Tog
       </View>
       {role === "switch" && (
         <View
-          className={`w-[52px] rounded-full p-1 ${isChecked ? "items-end bg-primary-strong" : "items-start bg-outline"}`}
+          className={`h-8 w-[52px] justify-center rounded-full ${isChecked ? "items-end bg-primary-strong px-1" : "border-2 border-outline bg-subtle px-1.5"}`}
         >
-          <View className="size-6 items-center justify-center rounded-full bg-background">
-            {isChecked && <Icon name="checkmark" size={16} color="primary-strong" />}
-          </View>
+          {isChecked ? (
+            <View className="size-6 items-center justify-center rounded-full bg-background">
+              <Icon name="checkmark" size={16} color="primary-strong" />
+            </View>
+          ) : (
+            <View className="size-4 rounded-full bg-outline" />
+          )}
         </View>
       )}
     </Touchable>
