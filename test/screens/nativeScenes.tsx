@@ -3,6 +3,7 @@ import { promisify } from "node:util";
 
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { memoize } from "es-toolkit";
+import { File, Paths } from "expo-file-system";
 import { signInWithEmailAndPassword, signOut } from "firebase/auth";
 import { terminate } from "firebase/firestore";
 import { Linking } from "react-native";
@@ -80,10 +81,25 @@ function layOutMaps() {
   }
 }
 
+/** Jest has no picker and no XMLHttpRequest, so both the picker and the upload are stubbed. */
+async function pickPhoto({ button, picture }) {
+  const file = new File(Paths.cache, `${picture}.jpg`);
+  file.create({ overwrite: true });
+  const result = { status: "picked", uris: [file.uri] };
+  jest.spyOn(adapters.photoPicker, "takePhoto").mockResolvedValue(result);
+  jest.spyOn(adapters.photoPicker, "pickFromLibrary").mockResolvedValue(result);
+  jest.spyOn(adapters.mediaStore, "upload").mockResolvedValue(file.uri);
+
+  const element = await findElement(button);
+  await waitFor(() => expect(element).toBeEnabled());
+  fireEvent.press(element);
+}
+
 export async function runSteps(steps = []) {
   for (const step of steps) {
     if (typeof step === "string") fireEvent.press(await findElement(step));
-    else fireEvent.changeText(await findElement(step[0]), step[1]);
+    else if (Array.isArray(step)) fireEvent.changeText(await findElement(step[0]), step[1]);
+    else await pickPhoto(step);
     layOutMaps();
   }
 }

@@ -63,3 +63,27 @@ export const LOAN_SCENES = {
   },
   rate: { route: "Rate", link: "returnedLoan", steps: ["Rate", "4 stars"], expected: "Very good" },
 };
+
+/** These change server data, so no other group may share their viewer. */
+export const HANDOFF_SCENES = {
+  declined: { route: "RequestDetail", link: "declinedLoan", expected: "Ask again" },
+  bookedDates: {
+    route: "RequestForm",
+    link: "declinedLoan",
+    steps: ["Ask again"],
+    expected: "Not available for these dates",
+  },
+  extensionRequest: { route: "RequestDetail", link: "extendedLoan", expected: "Approve" },
+  complete: {
+    route: "RequestDetail",
+    link: "unconfirmedLoan",
+    steps: ["Confirm pickup"],
+    expected: "Pickup complete",
+  },
+  returnPhotos: {
+    route: "Handoff",
+    link: "unconfirmedLoan",
+    steps: ["Record return", { button: "Take photo", picture: "drill" }],
+    expected: "Photo 1",
+  },
+};
