@@ -31,7 +31,7 @@ function getInstructions(
   if (mode === "objection") {
     return {
       title: "Add your side to the record",
-      message: `The ${stage} still completes. Your note and photos are kept next to the ones that ${otherParty.name} took.`,
+      message: `The ${stage} still completes. Your note and any photos are kept next to the ones that ${otherParty.name} took.`,
     };
   }
   const isReplacing = loan[`${stage}Record`]?.recordedBy === otherParty.id;
@@ -67,7 +67,7 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
       await clearDraft();
     },
   });
-  const hasProblem = useController({ control, name: "hasProblem" }).field;
+  const hasProblem = useController({ control, name: "hasProblem", rules: { deps: "note" } }).field;
   const missingParts = useController({ control, name: "missingParts" }).field;
 
   useEffect(
@@ -80,6 +80,17 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
     [subscribe, storeFields],
   );
   useEffect(() => clearErrors("root"), [clearErrors, photoDraft.photos]);
+
+  const noteField = (
+    <FormField
+      control={control}
+      name="note"
+      label={hasProblem.value ? "What's the problem?" : "Note (optional)"}
+      placeholder="Scratches, a dull blade, anything worth noting"
+      characterLimit={LIMITS.handoffNoteMaxLength}
+      multiline
+    />
+  );
 
   return (
     <Screen
@@ -97,36 +108,30 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
       }
     >
       <Banner icon="camera" {...getInstructions(loan, target, otherParty)} />
+      {isObjection && noteField}
       <PhotoGrid
         draft={photoDraft}
         sources={["camera"]}
         getUploadState={() => (isSubmitting ? { status: "uploading", progress } : undefined)}
       />
-      {!isObjection && <ConditionRecord loan={loan} viewerId={uid} />}
       <PartsChecklist
         parts={loan.toolParts}
         missingParts={missingParts.value ?? []}
         onChange={missingParts.onChange}
       />
-      <FormField
-        control={control}
-        name="note"
-        label={hasProblem.value ? "What's the problem?" : "Note (optional)"}
-        placeholder="Scratches, a dull blade, anything worth noting"
-        characterLimit={LIMITS.handoffNoteMaxLength}
-        multiline
-      />
-      {isObjection ? (
-        <ConditionRecord loan={loan} viewerId={uid} />
-      ) : (
-        <ToggleRow
-          role="switch"
-          label="There's a problem"
-          description={`It's marked on the record, and the ${target.stage} still goes ahead.`}
-          isChecked={hasProblem.value ?? false}
-          onChange={hasProblem.onChange}
-        />
+      {!isObjection && (
+        <>
+          <ToggleRow
+            role="switch"
+            label="There's a problem"
+            description={`It's marked on the record, and the ${target.stage} still goes ahead.`}
+            isChecked={hasProblem.value ?? false}
+            onChange={hasProblem.onChange}
+          />
+          {noteField}
+        </>
       )}
+      <ConditionRecord loan={loan} viewerId={uid} />
     </Screen>
   );
 }

@@ -23,6 +23,7 @@ export function LoanLoader({ loanId, children }: LoanLoaderProps) {
   return (
     <DocumentFallback
       query={query}
+      skeleton="rows"
       illustration="requests"
       title="We couldn't find that request"
       message="Only the lender and the borrower can open it."

@@ -1,3 +1,4 @@
+import { capitalize } from "es-toolkit";
 import { View } from "react-native";
 
 import { getUnreadCount } from "@domain/chat/conversation";
@@ -10,15 +11,15 @@ import { Card } from "@/components/ui/Card";
 import { RatingLabel } from "@/components/ui/RatingLabel";
 import { Text } from "@/components/ui/Text";
 import { useMember } from "@/hooks/account/useMember";
-import { useLoanViewer } from "@/hooks/loans/useLoanViewer";
+import type { LoanViewer } from "@/hooks/loans/useLoanViewer";
 
 import { useAppNavigation } from "../navigation/stack";
 import { MemberLink } from "../neighbors/MemberLink";
 
-/** The other party and the way to the chat. An incoming request adds their message and record. */
-export function OtherPartyCard({ loan }: { loan: Loan }) {
+/** The other party and a link to the chat. An incoming request adds their message and counts. */
+export function OtherPartyCard({ loan, viewer }: { loan: Loan; viewer: LoanViewer }) {
   const navigation = useAppNavigation();
-  const { uid, otherParty, actions } = useLoanViewer(loan);
+  const { uid, otherParty, actions } = viewer;
   const { data: member } = useMember(otherParty.id);
   const isIncomingRequest = actions.has("approve");
   const unreadCount = getUnreadCount(loan, uid);
@@ -27,7 +28,12 @@ export function OtherPartyCard({ loan }: { loan: Loan }) {
     <Card>
       <View className="flex-row items-center gap-2">
         <MemberLink memberId={otherParty.id} name={otherParty.name}>
-          {member && <RatingLabel average={member.ratingAvg} count={member.ratingCount} />}
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="caption" color="muted">
+              {capitalize(otherParty.role)}
+            </Text>
+            {member && <RatingLabel average={member.ratingAvg} count={member.ratingCount} />}
+          </View>
         </MemberLink>
         <View>
           <Button

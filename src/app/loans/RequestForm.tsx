@@ -36,7 +36,7 @@ import { useAppNavigation, type RootRoutes } from "../navigation/stack";
 type RequestFormProps = RootRoutes["RequestForm"] & { tool: Tool; isListed: boolean };
 
 function describeDates(dates: DateRange | null): string {
-  if (!dates) return "Choose your dates";
+  if (!dates) return "Tap the pickup day, then the return day";
   const dayCount = countDaysBetween(dates.startDate, dates.endDate);
   const length = dayCount === 0 ? "back the same day" : formatCount(dayCount, "day");
   return `${formatDateRange(dates)} · ${length}`;
@@ -124,7 +124,7 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
         onPressDate={(date) => changeSelection(selectRangeDate(selection, date))}
       />
       <Text variant="caption" color="muted" className="-mt-2">
-        Tap the pickup day, then the return day, up to {LIMITS.loanMaxDays} days later.
+        Keep it for up to {LIMITS.loanMaxDays} days.
         {unavailableRanges.length > 0 && " Crossed-out days are booked."}
       </Text>
       <FormField

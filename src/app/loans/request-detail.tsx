@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { View } from "react-native";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
 
 import { formatDateRange, formatLocalDate } from "@domain/common/dates";
 import { getUnconfirmedRecord } from "@domain/loans/handoff";
@@ -7,6 +7,7 @@ import { OPEN_LOAN_STATES, type Loan } from "@domain/loans/loan";
 import { describeNextStep, getLoanStatus } from "@domain/loans/status";
 
 import { ConditionRecord } from "@/components/loans/ConditionRecord";
+import { HandoffCelebration } from "@/components/loans/HandoffCelebration";
 import { LoanProgress } from "@/components/loans/LoanProgress";
 import { LoanStatusPill } from "@/components/loans/LoanStatusPill";
 import { LoanTimeline } from "@/components/loans/LoanTimeline";
@@ -21,23 +22,30 @@ import { useUnsentHandoffs } from "@/hooks/loans/useUnsentLoanItems";
 
 import { PushPermissionPrompt } from "../chat/PushPermissionPrompt";
 import { useAppNavigation, type ScreenProps } from "../navigation/stack";
-import { EndLoanDialog } from "./EndLoanDialog";
-import { ExtensionSheet } from "./ExtensionSheet";
-import { HandoffPlan } from "./HandoffPlan";
 import { LoanLoader } from "./LoanLoader";
+import { LoanOptions } from "./LoanOptions";
+import { LoanOverlay, type OverlayCommand } from "./LoanOverlay";
 import { OtherPartyCard } from "./OtherPartyCard";
 import { ProposalButtons } from "./ProposalButtons";
 import { UnsentHandoffCard } from "./UnsentHandoffCard";
-import { useLoanButtons, type OverlayCommand } from "./useLoanButtons";
+import { useLoanButtons } from "./useLoanButtons";
 
 function LoanDetail({ loan }: { loan: Loan }) {
   const navigation = useAppNavigation();
-  const { uid, now, role, otherParty, hasWaitingHandoff } = useLoanViewer(loan);
+  const viewer = useLoanViewer(loan);
   const unsentHandoffs = useUnsentHandoffs(loan.id);
   const [overlay, setOverlay] = useState<OverlayCommand | null>(null);
-  const { footerButtons, otherButtons } = useLoanButtons(loan, setOverlay);
+  const actionProps = { loan, viewer, openOverlay: setOverlay };
+  const footerButtons = useLoanButtons(actionProps);
+
+  const { uid, now, role, otherParty, hasWaitingHandoff } = viewer;
   const nextStep = describeNextStep(loan, uid, now);
   const isAwaitingConfirmation = getUnconfirmedRecord(loan) !== null;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(nextStep.title);
+  }, [navigation, nextStep.title]);
 
   const footer = footerButtons.length > 0 && (
     <View className="flex-row flex-wrap gap-2">
@@ -48,57 +56,47 @@ function LoanDetail({ loan }: { loan: Loan }) {
   );
 
   return (
-    <Screen footer={footer}>
-      <ToolSummary
-        name={loan.toolName}
-        photoUrl={loan.toolPhotoUrl}
-        onPress={() => navigation.navigate("ToolDetail", { toolId: loan.toolId })}
-      >
-        <Text variant="small" color="muted">
-          {formatDateRange(loan)}
-        </Text>
-        <LoanStatusPill status={getLoanStatus(loan, now)} />
-      </ToolSummary>
-      {loan.outcome !== "unresolved" && <LoanProgress state={loan.state} />}
-      {!hasWaitingHandoff && (
-        <NextStepCard step={nextStep} loan={loan} viewerId={uid} now={now}>
-          {nextStep.proposal && <ProposalButtons loan={loan} proposal={nextStep.proposal} />}
-        </NextStepCard>
-      )}
-      {unsentHandoffs.map((item) => (
-        <UnsentHandoffCard key={item.id} loan={loan} item={item} />
-      ))}
-      {role === "borrower" && loan.requestedEndDate !== null && (
-        <Banner
-          icon="hourglass"
-          title={`You asked to keep it until ${formatLocalDate(loan.requestedEndDate)}`}
-          message={`Waiting for ${otherParty.name} to answer.`}
-        />
-      )}
-      {isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
-      <HandoffPlan loan={loan} />
-      <OtherPartyCard loan={loan} />
-      {OPEN_LOAN_STATES.includes(loan.state) && (
-        <PushPermissionPrompt reason="Hear right away when it's your turn." />
-      )}
-      {otherButtons.length > 0 && (
-        <View className="gap-2">
-          {otherButtons.map((button) => (
-            <Button key={button.label} variant="outline" size="small" {...button} />
-          ))}
-        </View>
-      )}
-      {!isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
-      <LoanTimeline loan={loan} viewerId={uid} />
-
-      {overlay === "requestExtension" ? (
-        <ExtensionSheet loan={loan} onClose={() => setOverlay(null)} />
-      ) : (
-        overlay !== null && (
-          <EndLoanDialog loan={loan} command={overlay} onClose={() => setOverlay(null)} />
-        )
-      )}
-    </Screen>
+    <>
+      {/* A new state reorders the content. The key resets the scroll offset to show the next step. */}
+      <Screen key={loan.state} footer={footer}>
+        <ToolSummary
+          name={loan.toolName}
+          photoUrl={loan.toolPhotoUrl}
+          onPress={() => navigation.navigate("ToolDetail", { toolId: loan.toolId })}
+        >
+          <Text variant="small" color="muted">
+            {formatDateRange(loan)}
+          </Text>
+          <LoanStatusPill status={getLoanStatus(loan, now)} />
+        </ToolSummary>
+        {loan.outcome !== "unresolved" && <LoanProgress state={loan.state} />}
+        <HandoffCelebration loan={loan} now={now} />
+        {!hasWaitingHandoff && (
+          <NextStepCard step={nextStep} loan={loan} viewerId={uid} now={now}>
+            {nextStep.proposal && <ProposalButtons {...actionProps} proposal={nextStep.proposal} />}
+          </NextStepCard>
+        )}
+        {unsentHandoffs.map((item) => (
+          <UnsentHandoffCard key={item.id} loan={loan} item={item} />
+        ))}
+        {role === "borrower" && loan.requestedEndDate !== null && (
+          <Banner
+            icon="hourglass"
+            title={`You asked to keep it until ${formatLocalDate(loan.requestedEndDate)}`}
+            message={`Waiting for ${otherParty.name} to answer.`}
+          />
+        )}
+        {isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
+        <OtherPartyCard loan={loan} viewer={viewer} />
+        <LoanOptions {...actionProps} />
+        {OPEN_LOAN_STATES.includes(loan.state) && (
+          <PushPermissionPrompt reason="Hear right away when it's your turn." />
+        )}
+        {!isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
+        <LoanTimeline loan={loan} viewerId={uid} />
+      </Screen>
+      {overlay && <LoanOverlay loan={loan} command={overlay} onClose={() => setOverlay(null)} />}
+    </>
   );
 }
 

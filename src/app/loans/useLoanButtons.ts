@@ -7,16 +7,12 @@ import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
 import type { ButtonProps } from "@/components/ui/Button";
 import { useConfirmHandoff } from "@/hooks/loans/useHandoffCommands";
-import { useLoanViewer } from "@/hooks/loans/useLoanViewer";
 import { useCommand } from "@/hooks/useCommand";
 import type { HandoffTarget } from "@/types/handoff";
 import { showErrorToast } from "@/utils/toast";
 
 import { useAppNavigation } from "../navigation/stack";
-
-/** The commands that ask for more input in a dialog or sheet. */
-export type OverlayCommand =
-  "declineLoan" | "cancelLoan" | "closeLoanUnresolved" | "requestExtension";
+import type { LoanActionProps } from "./LoanOverlay";
 
 /** The same length and message, from the same start date or from today if that has passed. */
 function getRepeatedRequest(loan: Loan, now: Date) {
@@ -26,10 +22,10 @@ function getRepeatedRequest(loan: Loan, now: Date) {
   return { toolId: loan.toolId, initialValues: { startDate, endDate, message: loan.message } };
 }
 
-/** Turns the actions that the state table allows into the footer's buttons and the rarer ones. */
-export function useLoanButtons(loan: Loan, openOverlay: (command: OverlayCommand) => void) {
+/** The footer's buttons: the main actions that the state table allows the viewer. */
+export function useLoanButtons({ loan, viewer, openOverlay }: LoanActionProps): ButtonProps[] {
   const navigation = useAppNavigation();
-  const { now, role, otherParty, actions, hasWaitingHandoff } = useLoanViewer(loan);
+  const { now, role, otherParty, actions, hasWaitingHandoff } = viewer;
   const approval = useCommand("approveLoan", { onError: showErrorToast });
   const confirmation = useConfirmHandoff(loan);
 
@@ -46,7 +42,7 @@ export function useLoanButtons(loan: Loan, openOverlay: (command: OverlayCommand
     navigation.navigate("Handoff", { loanId, stage, mode });
   }
 
-  const footerButtons = compact<ButtonProps | false>([
+  return compact<ButtonProps | false>([
     actions.has("decline") && {
       label: "Decline",
       variant: "outline",
@@ -86,31 +82,4 @@ export function useLoanButtons(loan: Loan, openOverlay: (command: OverlayCommand
       onPress: () => navigation.navigate("Rate", { loanId }),
     },
   ]);
-
-  const otherButtons = compact<ButtonProps | false>([
-    canRecord &&
-      hasRecord && {
-        label: "Take new photos",
-        icon: "camera-outline",
-        onPress: () => openHandoff("record"),
-      },
-    actions.has("requestExtension") && {
-      label: "Ask for more time",
-      icon: "hourglass-outline",
-      onPress: () => openOverlay("requestExtension"),
-    },
-    actions.has("closeUnresolved") && {
-      label: "End as unresolved",
-      variant: "dangerText",
-      onPress: () => openOverlay("closeLoanUnresolved"),
-    },
-    actions.has("cancel") &&
-      !actions.has("decline") && {
-        label: "Cancel request",
-        variant: "dangerText",
-        onPress: () => openOverlay("cancelLoan"),
-      },
-  ]);
-
-  return { footerButtons, otherButtons };
 }

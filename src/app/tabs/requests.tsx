@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { groupBy, uniq } from "es-toolkit";
+import { groupBy, sortBy, uniq } from "es-toolkit";
+import { useState } from "react";
 import { View } from "react-native";
 
 import type { Loan } from "@domain/loans/loan";
@@ -33,12 +34,18 @@ const SECTION_TITLES: Record<LoanStatus, string> = {
   cancelled: "Past",
 };
 
-/** Each section's title, followed by its loans. */
+function getNextHandoffDate(loan: Loan) {
+  return loan.state === "active" ? loan.endDate : loan.startDate;
+}
+
+/** Each section's title, followed by its loans: past ones newest first, others soonest first. */
 function createListItems(loans: Loan[], now: Date): (string | Loan)[] {
   const sections = groupBy(loans, (loan) => SECTION_TITLES[getLoanStatus(loan, now)]);
   return uniq(Object.values(SECTION_TITLES)).flatMap((title) => {
     const sectionLoans = sections[title];
-    return sectionLoans ? [title, ...sectionLoans] : [];
+    if (!sectionLoans) return [];
+    const isPast = title === SECTION_TITLES.closed;
+    return [title, ...(isPast ? sectionLoans : sortBy(sectionLoans, [getNextHandoffDate]))];
   });
 }
 
@@ -73,10 +80,13 @@ function NoRequests({ isIncoming }: { isIncoming: boolean }) {
 }
 
 export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, "Requests">) {
-  const direction = route.params?.direction ?? "incoming";
+  const attentionCounts = useAttentionCounts();
+  const [initialDirection] = useState<"incoming" | "outgoing">(
+    attentionCounts.lender === 0 && attentionCounts.borrower > 0 ? "outgoing" : "incoming",
+  );
+  const direction = route.params?.direction ?? initialDirection;
   const isIncoming = direction === "incoming";
   const now = useNow();
-  const attentionCounts = useAttentionCounts();
   const query = useRoleLoans(isIncoming ? "lender" : "borrower");
   const allUnsentRequests = useUnsentRequests();
   const unsentRequests = isIncoming ? [] : allUnsentRequests;

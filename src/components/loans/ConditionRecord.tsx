@@ -48,8 +48,13 @@ function StagePhotos({ loan, viewerId, stage }: StageProps) {
 
   return (
     <View className="flex-1 gap-2">
-      <View>
-        <Text variant="bodyStrong">{STAGE_LABELS[stage]}</Text>
+      <Text variant="label">{STAGE_LABELS[stage]}</Text>
+      <PhotoStrip
+        urls={urls}
+        label={`${STAGE_LABELS[stage]} photo`}
+        photoClassName={`grow basis-2/5 ${PHOTO_HEIGHT_CLASSES[columnCount]}`}
+      />
+      <View accessible>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {getPartyLabel(loan, record.recordedBy, viewerId)}
         </Text>
@@ -57,11 +62,6 @@ function StagePhotos({ loan, viewerId, stage }: StageProps) {
           {formatRecordTime(record.recordedAt, loan)}
         </Text>
       </View>
-      <PhotoStrip
-        urls={urls}
-        label={`${STAGE_LABELS[stage]} photo`}
-        photoClassName={`grow basis-2/5 ${PHOTO_HEIGHT_CLASSES[columnCount]}`}
-      />
       <View className="flex-row flex-wrap gap-1.5">
         {loan[`${stage}ConfirmedBy`].length === loan.participantIds.length ? (
           <Pill label="Confirmed" tone="success" icon="checkmark-done" />

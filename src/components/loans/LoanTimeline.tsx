@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { formatDateTime } from "@domain/common/dates";
@@ -9,7 +10,9 @@ import { Text } from "../ui/Text";
 
 /** The loan's events, newest first. */
 export function LoanTimeline({ loan, viewerId }: { loan: Loan; viewerId: string }) {
-  const events = [...loan.events].reverse();
+  // The timeline ends a long screen, so the first frame does not wait for it.
+  const deferredEvents = useDeferredValue(loan.events, []);
+  const events = [...deferredEvents].reverse();
 
   return (
     <Section title="Timeline">

@@ -14,7 +14,10 @@ export function TrustSummary({ member }: { member: Member }) {
         stats={[
           { value: member.lentCount, label: "Lent" },
           { value: member.borrowedCount, label: "Borrowed" },
-          { value: member.onTimeReturnCount, label: "Back on time" },
+          {
+            value: member.borrowedCount > 0 ? member.onTimeReturnCount : "–",
+            label: "Back on time",
+          },
         ]}
       />
       <Text variant="caption" color="muted" className="text-center">

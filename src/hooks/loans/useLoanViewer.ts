@@ -6,6 +6,8 @@ import { useSession } from "@/context/SessionContext";
 import { useNow } from "../useNow";
 import { useUnsentHandoffs } from "./useUnsentLoanItems";
 
+export type LoanViewer = ReturnType<typeof useLoanViewer>;
+
 /** The signed-in member's side of `loan`, with the actions that the state table allows them. */
 export function useLoanViewer(loan: Loan) {
   const { uid } = useSession();

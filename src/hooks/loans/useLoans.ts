@@ -1,4 +1,4 @@
-import { compact, maxBy } from "es-toolkit";
+import { compact, differenceBy, maxBy } from "es-toolkit";
 import { useMemo } from "react";
 
 import { OPEN_LOAN_STATES, type Loan, type LoanRole, type LoanState } from "@domain/loans/loan";
@@ -12,6 +12,7 @@ import {
   createLoanQuery,
   createOpenToolLoansQuery,
   createRoleLoansQuery,
+  findCachedLoan,
   readCachedLoans,
 } from "@/services/loans/loanQueries";
 import type { PagedQueryResult, QueryResult } from "@/types/data";
@@ -30,10 +31,7 @@ export function useLoan(loanId: string): QueryResult<Loan | null> {
   const { offlineCache } = useSession();
   const now = useNow();
   const result = useLiveQuery(createLoanQuery(loanId));
-  const listCopy = useMemo(
-    () => readCachedLoans(offlineCache).find(({ id }) => id === loanId),
-    [offlineCache, loanId],
-  );
+  const listCopy = useMemo(() => findCachedLoan(offlineCache, loanId), [offlineCache, loanId]);
 
   const loan = result.isSynced
     ? result.data
@@ -58,7 +56,7 @@ export function useRoleLoans(role: LoanRole): PagedQueryResult<Loan> {
   if (current.data.length === 0) return past;
   const pastLoans = current.hasMore ? [] : (past.data ?? []);
   // The two listeners report a loan's move between them one after the other.
-  const currentLoans = current.data.filter(({ id }) => !pastLoans.some((loan) => loan.id === id));
+  const currentLoans = differenceBy(current.data, pastLoans, ({ id }) => id);
   return {
     ...(current.hasMore ? current : past),
     status: "ready",

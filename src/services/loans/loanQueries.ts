@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from "es-toolkit";
+import { maxBy, sortBy, uniqBy } from "es-toolkit";
 import {
   and,
   collection,
@@ -96,4 +96,14 @@ export function createReviewsQuery(subjectId: string, maxCount: number) {
 export function readCachedLoans(offlineCache: OfflineCache): Loan[] {
   const copies = offlineCache.readAll(LIST_KEY_PREFIX, z.array(loanSchema)).flat();
   return uniqBy(sortBy(copies, [({ updatedAt }) => -updatedAt.getTime()]), ({ id }) => id);
+}
+
+/** The newest copy of one loan in the cached lists. It skips the validation of the other loans. */
+export function findCachedLoan(offlineCache: OfflineCache, loanId: string): Loan | undefined {
+  const copySchema = z
+    .array(z.looseObject({ id: z.string() }))
+    .transform((loans): unknown => loans.find(({ id }) => id === loanId))
+    .pipe(loanSchema);
+  const copies = offlineCache.readAll(LIST_KEY_PREFIX, copySchema);
+  return maxBy(copies, ({ updatedAt }) => updatedAt.getTime());
 }

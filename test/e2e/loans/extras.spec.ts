@@ -7,12 +7,12 @@ import {
   getInstant,
 } from "@domain/common/dates";
 
+import { rewindServer } from "../../screens/data/fixtures";
 import { expect, getButton, getField, getText, test } from "../../support/browser";
 import { createBorrower, createLoan } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { createTool } from "../../support/tools";
 import {
-  createPastServer,
   expectStatus,
   getRelativeDate,
   getRelativeRange,
@@ -121,7 +121,7 @@ test("extra 5: a lender ends a long overdue loan, and the next borrower is told"
   server,
   openApp,
 }) => {
-  const loan = await createLoan(createPastServer(server, 20), { state: "active" });
+  const loan = await createLoan(rewindServer(server, 20 * 24), { state: "active" });
   const { lender, tool } = loan;
   const nextLoan = await createLoan(server, {
     state: "approved",

@@ -1,9 +1,4 @@
-import { randomUUID } from "node:crypto";
-
-import { subDays } from "date-fns/subDays";
-
 import { addLocalDays, formatLocalDate, getLocalDate } from "@domain/common/dates";
-import { runCommand } from "@functions/dispatch/runCommand";
 
 import { expect, getButton, getText } from "../../support/browser";
 import { createImage } from "../../support/photos";
@@ -15,17 +10,6 @@ export function getRelativeDate(dayCount) {
 
 export function getRelativeRange(startOffset, endOffset) {
   return { startDate: getRelativeDate(startOffset), endDate: getRelativeDate(endOffset) };
-}
-
-/** Like `server`, but runs the handlers in this process with the clock `dayCount` days back. */
-export function createPastServer(server, dayCount) {
-  const pastServer = {
-    ...server,
-    getNow: () => subDays(new Date(), dayCount),
-    runCommand: ({ uid, email }, command, input) =>
-      runCommand(pastServer, { uid, email }, { command, id: randomUUID(), input }),
-  };
-  return pastServer;
 }
 
 export function openLoan(openApp, loan, member, contextOptions = {}) {
