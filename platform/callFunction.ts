@@ -1,5 +1,4 @@
-import { z } from "zod";
-
+import { hasErrorCode } from "@/utils/errors";
 import { NetworkError } from "@/utils/networkError";
 
 import { sendRequest, type HttpRequest, type HttpResponse } from "./sendRequest";
@@ -10,9 +9,6 @@ export interface FunctionsConnection {
   getIdToken: () => Promise<string | null | undefined>;
 }
 
-/** What Firebase Auth throws when an expired ID token cannot be refreshed offline. */
-const tokenRefreshErrorSchema = z.object({ code: z.literal("auth/network-request-failed") });
-
 /** Sends `request` as the signed-in member to `path`, a function's name with an optional query. */
 export async function callFunction(
   { functionsUrl, getIdToken }: FunctionsConnection,
@@ -20,7 +16,7 @@ export async function callFunction(
   request: HttpRequest,
 ): Promise<HttpResponse> {
   const idToken = await getIdToken().catch((error: unknown) => {
-    throw tokenRefreshErrorSchema.safeParse(error).success ? new NetworkError() : error;
+    throw hasErrorCode(error, "auth/network-request-failed") ? new NetworkError() : error;
   });
   const headers = { ...request.headers, ...(idToken && { Authorization: `Bearer ${idToken}` }) };
   return sendRequest(`${functionsUrl}/${path}`, { ...request, headers });

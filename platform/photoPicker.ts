@@ -1,13 +1,10 @@
 import * as ImagePicker from "expo-image-picker";
-import { z } from "zod";
 
 import type { PhotoPicker, PhotoPickerResult } from "@/types/adapters";
+import { hasErrorCode } from "@/utils/errors";
 import { DomainError } from "@domain/common/errors";
 
 import { compressPhoto } from "./compressPhoto";
-
-/** Android 9 and older ask for storage access as the camera opens, and throw this when denied. */
-const permissionErrorSchema = z.object({ code: z.literal("ERR_USER_REJECTED_PERMISSIONS") });
 
 /** Works sequentially, since one decoded camera photo can take 200 MB. */
 async function compressAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
@@ -39,7 +36,8 @@ export const photoPicker: PhotoPicker = {
     try {
       return await convertResult(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }), 1);
     } catch (error) {
-      if (permissionErrorSchema.safeParse(error).success) return { status: "denied" };
+      // Android 9 and older ask for storage access as the camera opens.
+      if (hasErrorCode(error, "ERR_USER_REJECTED_PERMISSIONS")) return { status: "denied" };
       throw error;
     }
   },

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { DomainError } from "@domain/common/errors";
 
 import { NetworkError } from "./networkError";
@@ -5,6 +7,14 @@ import { NetworkError } from "./networkError";
 /** Whether `error` is part of normal operation and carries a user-facing message. */
 export function isExpectedError(error: unknown): error is DomainError | NetworkError {
   return error instanceof DomainError || error instanceof NetworkError;
+}
+
+/**
+ * Whether `error` has one of a library's `codes`. `instanceof FirebaseError` fails on phones, where
+ * Metro bundles one copy of that class for Auth and another for Firestore.
+ */
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return z.object({ code: z.enum(codes) }).safeParse(error).success;
 }
 
 export function getErrorMessage(error: unknown): string {

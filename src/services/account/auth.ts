@@ -1,5 +1,4 @@
 import { TimeoutError, withTimeout } from "es-toolkit";
-import { FirebaseError } from "firebase/app";
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
@@ -11,6 +10,7 @@ import {
 import { DomainError } from "@domain/common/errors";
 import type { Credentials } from "@domain/members/credentials";
 
+import { hasErrorCode } from "@/utils/errors";
 import { NetworkError } from "@/utils/networkError";
 
 /** The SDK's own timeout on a phone is 60 seconds. */
@@ -22,10 +22,6 @@ const WRONG_CREDENTIALS_CODES = [
   "auth/wrong-password",
   "auth/user-not-found",
 ];
-
-function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof FirebaseError && codes.includes(error.code);
-}
 
 /** Runs an Auth SDK `request`, and translates the failures that a member can act on. */
 async function runAuthRequest<T>(request: () => Promise<T>, wrongCredentialsError: DomainError) {

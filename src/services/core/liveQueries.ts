@@ -1,16 +1,13 @@
 import type { QueryClient } from "@tanstack/react-query";
-import { z } from "zod";
 
 import type { Unsubscribe } from "@/types/adapters";
+import { hasErrorCode } from "@/utils/errors";
 
 import type { DataQuery } from "./dataQuery";
 import type { OfflineCache } from "./offlineCache";
 import type { Services } from "./services";
 
 const RETRY_DELAY_MS = 2000;
-
-/** A Firestore request that got no response. */
-const transientErrorSchema = z.object({ code: z.enum(["unavailable", "deadline-exceeded"]) });
 
 export interface QueryState<T> {
   data?: T;
@@ -116,7 +113,7 @@ export class LiveQueries {
         setTimeout(() => {
           // A suspension or password reset denies every query just before the screens release it.
           if (!isActive) return;
-          if (transientErrorSchema.safeParse(error).success) this.restart(query.key);
+          if (hasErrorCode(error, "unavailable", "deadline-exceeded")) this.restart(query.key);
           else reportError(error);
         }, RETRY_DELAY_MS);
       },

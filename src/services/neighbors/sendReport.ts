@@ -1,5 +1,4 @@
 import { withTimeout } from "es-toolkit";
-import { FirebaseError } from "firebase/app";
 import {
   doc,
   getDocFromServer,
@@ -10,6 +9,7 @@ import {
 
 import { getReportPath, getReportTargetPath, type Report } from "@domain/safety/report";
 
+import { hasErrorCode } from "@/utils/errors";
 import { NetworkError } from "@/utils/networkError";
 
 import type { Services } from "../core/services";
@@ -19,17 +19,13 @@ const TIMEOUT_MS = 20_000;
 type NewReport = Omit<Report, "id" | "createdAt">;
 export type ReportOutcome = "sent" | "duplicate" | "targetRemoved";
 
-function isPermissionDenied(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === "permission-denied";
-}
-
 /** A target that the rules hide, such as a paused tool, still exists. */
 async function isTargetRemoved(db: Firestore, report: NewReport): Promise<boolean> {
   try {
     const snapshot = await getDocFromServer(doc(db, getReportTargetPath(report)));
     return !snapshot.exists();
   } catch (error) {
-    if (isPermissionDenied(error)) return false;
+    if (hasErrorCode(error, "permission-denied")) return false;
     throw error;
   }
 }
@@ -44,7 +40,7 @@ async function writeReport(db: Firestore, report: NewReport): Promise<ReportOutc
     });
     return "sent";
   } catch (error) {
-    if (!isPermissionDenied(error)) throw error;
+    if (!hasErrorCode(error, "permission-denied")) throw error;
     // The rules deny a duplicate and a missing target alike, and no member can read a report.
     return (await isTargetRemoved(db, report)) ? "targetRemoved" : "duplicate";
   }

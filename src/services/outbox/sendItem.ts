@@ -1,12 +1,12 @@
 import { cloneDeep } from "es-toolkit";
 import set from "es-toolkit/compat/set";
-import { FirebaseError } from "firebase/app";
 import { doc, getDoc, runTransaction, serverTimestamp } from "firebase/firestore";
 
 import { conversationSchema, getMessageRejection } from "@domain/chat/conversation";
 import { DomainError } from "@domain/common/errors";
 
 import type { CommandItem, MessageItem, OutboxItem } from "@/types/outbox";
+import { hasErrorCode } from "@/utils/errors";
 
 import type { Services } from "../core/services";
 import { uploadPhoto } from "../core/uploadPhoto";
@@ -44,7 +44,7 @@ async function sendMessage(context: SendContext, item: MessageItem): Promise<voi
       { maxAttempts: 1 },
     );
   } catch (error) {
-    if (!(error instanceof FirebaseError && error.code === "permission-denied")) throw error;
+    if (!hasErrorCode(error, "permission-denied")) throw error;
     const snapshot = await getDoc(doc(db, item.conversationPath)).catch(() => undefined);
     const { data: conversation } = conversationSchema.safeParse(snapshot?.data());
     throw new DomainError("permission-denied", getMessageRejection(conversation, context.uid));
