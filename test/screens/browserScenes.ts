@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { noop } from "es-toolkit";
 
+import { renderToolPicture } from "../../dev/seed/pictures";
 import {
   allowConsoleError,
   expect,
@@ -60,10 +61,18 @@ function followLink(page, path) {
   }, `${path}?${randomUUID()}`);
 }
 
+async function pickPhoto(page, { button, picture }) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getElement(page, button).click();
+  const buffer = await renderToolPicture(picture);
+  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+}
+
 async function runSteps(page, steps = []) {
   for (const step of steps) {
     if (typeof step === "string") await getElement(page, step).click();
-    else await getField(page, step[0]).fill(step[1]);
+    else if (Array.isArray(step)) await getField(page, step[0]).fill(step[1]);
+    else await pickPhoto(page, step);
   }
 }
 

@@ -10,8 +10,11 @@ export interface Scene {
   route: string;
   /** A path that starts with a slash, or a key of the viewer's `links`. */
   link: string;
-  /** A string presses the element with that label or text. A pair types into the labelled field. */
-  steps?: (string | [label: string, text: string])[];
+  /**
+   * A string presses the element with that label or text. A pair types into the labelled field.
+   * An object presses `button`, and answers the photo picker with the sample picture `picture`.
+   */
+  steps?: (string | [label: string, text: string] | { button: string; picture: string })[];
   /** A label or text that is on screen once the scene is complete. */
   expected: string;
   /** What to press before the app accepts another link. */
