@@ -2,6 +2,8 @@ import path from "node:path";
 
 import { build, type BuildOptions } from "esbuild";
 
+import functionsPackage from "../functions/package.json";
+
 const ENTRIES = {
   production: { entryPoint: "functions/src/index.ts", outfile: "functions/lib/index.js" },
   dev: { entryPoint: "dev/functions/index.ts", outfile: "dev/functions/lib/index.js" },
@@ -11,7 +13,10 @@ type EntryName = keyof typeof ENTRIES;
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 
-/** Inlines domain/, which lies outside the deployed directory, and leaves packages external. */
+/**
+ * Inlines all but the dependencies of functions/package.json: domain/ lies outside the deployed
+ * directory, and libraries of many small files load faster from one.
+ */
 export function getFunctionsBuildOptions(entryName: EntryName): BuildOptions {
   const { entryPoint, outfile } = ENTRIES[entryName];
   return {
@@ -19,7 +24,7 @@ export function getFunctionsBuildOptions(entryName: EntryName): BuildOptions {
     entryPoints: [entryPoint],
     outfile,
     bundle: true,
-    packages: "external",
+    external: Object.keys(functionsPackage.dependencies),
     platform: "node",
     target: "node20",
   };
