@@ -40,6 +40,7 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  testSequencer: "./test/support/screensFirstSequencer.js",
   projects: [
     ...["domain", "services", "rules", "functions", "scripts"].map(createNodeProject),
     ...["ios", "android"].map(createNativeProject),

@@ -6,6 +6,8 @@ import "@/global.css";
 import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
