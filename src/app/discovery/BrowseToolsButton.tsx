@@ -1,10 +1,9 @@
-import { Button } from "@/components/ui/Button";
+import { Button, type ButtonProps } from "@/components/ui/Button";
 
 import { useAppNavigation } from "../navigation/stack";
 
-export function BrowseToolsButton() {
+export function BrowseToolsButton({ variant }: Pick<ButtonProps, "variant">) {
   const navigation = useAppNavigation();
-  return (
-    <Button label="Browse tools" onPress={() => navigation.popTo("Tabs", { screen: "Home" })} />
-  );
+  const openHome = () => navigation.popTo("Tabs", { screen: "Home" });
+  return <Button label="Browse tools" variant={variant} onPress={openHome} />;
 }

@@ -5,10 +5,14 @@ import { View } from "react-native";
 import { GUTTER } from "@/constants/theme";
 import type { PagedQueryResult, QueryResult } from "@/types/data";
 
+import { useIsAfterFirstFrame } from "./AfterFirstFrame";
 import { QueryFallback } from "./QueryFallback";
 import type { SkeletonLayout } from "./Skeleton";
 import { Spinner } from "./Spinner";
 import { useBottomInset } from "./useBottomInset";
+
+/** How far beyond the viewport a list renders rows, in points. */
+export const DRAW_DISTANCE = 250;
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
   query: QueryResult<Item[]> & Partial<PagedQueryResult<Item>>;
@@ -19,9 +23,11 @@ interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
 /** A full-screen list of a query's items, with its paging and its states. */
 export function QueryList<Item>({ query, emptyState, skeleton, ...props }: QueryListProps<Item>) {
   const bottomInset = useBottomInset();
+  const isAfterFirstFrame = useIsAfterFirstFrame();
   return (
     <FlashList
       data={query.data ?? []}
+      drawDistance={isAfterFirstFrame ? DRAW_DISTANCE : 0}
       contentContainerStyle={{ padding: GUTTER, paddingBottom: bottomInset }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
