@@ -44,6 +44,7 @@ export function App(props: AppProps) {
   const [services] = useState(() =>
     createServices({ ...props, keyValueStore: AsyncStorage, createId: randomUUID }),
   );
+  const [hasRestarted, setHasRestarted] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   return (
@@ -57,9 +58,10 @@ export function App(props: AppProps) {
                 <ErrorBoundary
                   FallbackComponent={RecoveryScreen}
                   onError={(error) => services.reportError(error, true)}
+                  onReset={() => setHasRestarted(true)}
                 >
                   <MemberProvider>
-                    <RootNavigator />
+                    <RootNavigator shouldOpenLaunchLink={!hasRestarted} />
                   </MemberProvider>
                 </ErrorBoundary>
                 <ToastHost />

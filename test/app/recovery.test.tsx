@@ -1,15 +1,18 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { noop } from "es-toolkit";
 import { inMemoryPersistence } from "firebase/auth";
-import { Text } from "react-native";
+import { Linking } from "react-native";
 
 import { App } from "@/App";
-import { RootNavigator } from "@/app/navigation/RootNavigator";
 
 import { createDevSettings, createEmulatorClient } from "../../dev/firebaseClient";
 import { TEST_ADDRESS } from "../../dev/runtime/environment";
 
-jest.mock("@/app/navigation/RootNavigator", () => ({ RootNavigator: jest.fn() }));
+jest.mock("@/app/auth/sign-in", () => ({
+  SignInScreen() {
+    throw new TypeError("No profile for ana@example.com");
+  },
+}));
 
 const firebase = createEmulatorClient(TEST_ADDRESS, inMemoryPersistence);
 
@@ -25,9 +28,7 @@ beforeEach(async () => {
     network: { subscribe: () => noop },
     uncaughtErrors: { subscribe: jest.fn(() => noop) },
   };
-  RootNavigator.mockImplementation(() => {
-    throw new TypeError("No profile for ana@example.com");
-  });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue("overfence://sign-in");
   render(
     <App settings={createDevSettings(TEST_ADDRESS)} firebase={firebase} adapters={adapters} />,
   );
@@ -40,12 +41,10 @@ test("a render error is reported once, as fatal and without personal data", () =
   ]);
 });
 
-test("the recovery screen restarts the app", async () => {
-  RootNavigator.mockImplementation(() => <Text>Home</Text>);
-
+test("the recovery screen restarts the app without the link that crashed it", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Restart Overfence" }));
 
-  expect(await screen.findByText("Home")).toBeOnTheScreen();
+  expect(await screen.findByText("Skip")).toBeOnTheScreen();
 });
 
 test("an uncaught error is reported without personal data", () => {

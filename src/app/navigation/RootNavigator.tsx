@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useState } from "react";
+import { Linking } from "react-native";
 
 import { useAuthState } from "@/hooks/useCurrentMember";
 
@@ -32,11 +33,18 @@ const memberScreens = (
   </>
 );
 
-export function RootNavigator() {
+interface RootNavigatorProps {
+  /** False after a render error, since the link that launched the app may lead back to it. */
+  shouldOpenLaunchLink: boolean;
+}
+
+export function RootNavigator({ shouldOpenLaunchLink }: RootNavigatorProps) {
   const theme = useNavigationTheme();
   const authState = useAuthState();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const linking = useDeferredLinking(navigationRef, authState.status === "active");
+  // React Navigation's default drops a link that takes over 150 ms to read, as on a slow start.
+  const getInitialURL = () => (shouldOpenLaunchLink ? Linking.getInitialURL() : null);
 
   // While a profile loads after sign-in, the form stays mounted and keeps what was typed.
   const [status, setStatus] = useState(authState.status);
@@ -51,7 +59,7 @@ export function RootNavigator() {
   if (status === "loading") return null;
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={{ ...linking, getInitialURL }}>
       <Stack.Navigator
         UNSTABLE_router={extendStackRouter}
         screenOptions={{ header: (props) => <StackHeader {...props} /> }}
