@@ -1,4 +1,9 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import {
+  CommonActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from "@react-navigation/native";
 import { useState } from "react";
 
 import { Dialog } from "@/components/ui/Dialog";
@@ -13,8 +18,13 @@ interface DiscardChangesGuardProps {
 /** Asks before the back button, gesture or arrow leaves a screen that has unsaved changes. */
 export function DiscardChangesGuard({ hasChanges, onDiscard }: DiscardChangesGuardProps) {
   const navigation = useAppNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    // The action can come from a screen above this one, which would hide the dialog.
+    navigation.dispatch(CommonActions.navigate(route.name, route.params));
+    setBlockedAction(data.action);
+  });
 
   function discardChanges() {
     setBlockedAction(undefined);
