@@ -1,6 +1,8 @@
 import { MemberStorage } from "@/services/core/memberStorage";
 import { PhotoDraft } from "@/services/photos/photoDraft";
 
+import { createKeyValueStore } from "../support/memoryStorage";
+
 let files;
 let storedValues;
 let photoPicker;
@@ -18,28 +20,25 @@ const fileStorage = {
   },
 };
 
-const keyValueStore = {
-  getAllKeys: async () => [...storedValues.keys()],
-  getItem: async (key) => storedValues.get(key),
-  setItem: async (key, value) => storedValues.set(key, value),
-  removeItem: async (key) => storedValues.delete(key),
-};
-
 beforeEach(() => {
   files = new Map();
   storedValues = new Map();
   photoPicker = { takePhoto: jest.fn(), getPendingPhotos: async () => ["pending.jpg"] };
 });
 
-/** Opens the draft with nothing in memory, as after a restart. */
-async function openDraft(options = {}) {
-  const storage = new MemberStorage(keyValueStore, "member");
+/** Creates the draft with nothing in memory, as after a restart. */
+async function createDraft(options = {}) {
+  const storage = new MemberStorage(createKeyValueStore(storedValues), "member");
   await storage.load();
-  const draft = new PhotoDraft(
+  return new PhotoDraft(
     { fileStorage, photoPicker },
     { uid: "member", storage },
     { key: "form", maxCount: 3, ...options },
   );
+}
+
+async function openDraft(options) {
+  const draft = await createDraft(options);
   await draft.restore();
   return draft;
 }
@@ -72,6 +71,17 @@ test("a photo taken after Android ended the app joins the earlier ones", async (
   await openCameraWithoutResult(draft);
 
   expect(getUris(await openDraft())).toEqual(["stored:a.jpg", "stored:pending.jpg"]);
+});
+
+test("isPicking is true until a pending photo is added", async () => {
+  await openCameraWithoutResult(await openDraft());
+  const draft = await createDraft();
+  const states = [];
+  draft.store.subscribe((state) => states.push(state));
+
+  await draft.restore();
+
+  expect(states.find(({ photos }) => photos.length === 1).isPicking).toBe(true);
 });
 
 test("a pending photo is not added to another form's draft", async () => {

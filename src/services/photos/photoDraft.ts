@@ -65,25 +65,18 @@ export class PhotoDraft {
     this.store.setState({ photos: compact(photos), isRestored: true });
 
     if (storage.read(OPEN_PICKER_KEY, z.string()) !== key) return;
-    await storage.remove(OPEN_PICKER_KEY);
-    await this.addFiles(await this.adapters.photoPicker.getPendingPhotos());
+    await this.runPicker(this.adapters.photoPicker.getPendingPhotos);
   }
 
-  async pickPhotos(source: PhotoSource): Promise<void> {
+  pickPhotos(source: PhotoSource): Promise<void> {
     const { photoPicker } = this.adapters;
-    if (this.store.getState().isPicking) return;
-    this.store.setState({ isPicking: true });
-    try {
-      await this.session.storage.write(OPEN_PICKER_KEY, this.options.key);
+    return this.runPicker(async () => {
       const result = await (source === "camera"
         ? photoPicker.takePhoto()
         : photoPicker.pickFromLibrary(this.options.maxCount - this.photos.length));
       this.store.setState({ isCameraDenied: result.status === "denied" });
-      if (result.status === "picked") await this.addFiles(result.uris);
-    } finally {
-      this.store.setState({ isPicking: false });
-      await this.session.storage.remove(OPEN_PICKER_KEY);
-    }
+      return result.status === "picked" ? result.uris : [];
+    });
   }
 
   /** Copies the files at `uris` into the draft, up to its `maxCount`. */
@@ -111,6 +104,19 @@ export class PhotoDraft {
     this.store.setState({ photos: [] });
     await this.session.storage.remove(this.storageKey);
     await this.adapters.fileStorage.deleteDirectory(this.directory);
+  }
+
+  /** Adds the files that `pickUris` resolves to. Forms cannot be submitted while `isPicking`. */
+  private async runPicker(pickUris: () => Promise<string[]>): Promise<void> {
+    if (this.store.getState().isPicking) return;
+    this.store.setState({ isPicking: true });
+    try {
+      await this.session.storage.write(OPEN_PICKER_KEY, this.options.key);
+      await this.addFiles(await pickUris());
+    } finally {
+      this.store.setState({ isPicking: false });
+      await this.session.storage.remove(OPEN_PICKER_KEY);
+    }
   }
 
   private readStoredPhotos(): StoredPhoto[] | undefined {
