@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { omit, sortBy } from "es-toolkit";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import NativeMap, { Circle, type Provider, type Region } from "react-native-maps";
@@ -83,7 +83,8 @@ export function createMapView(provider?: Provider) {
               fillColor={`${colors.primary}${CIRCLE_FILL_ALPHA_HEX}`}
             />
           )}
-          {pins.map((pin) => (
+          {/* iOS recreates a marker whose order changes, and does not draw its bitmap again. */}
+          {sortBy(pins, ["id"]).map((pin) => (
             <PinMarker
               key={`${colors.surface}${getAppearanceKey(pin)}`}
               pin={pin}

@@ -140,6 +140,15 @@ test("tracks a marker's view only briefly after its appearance changes", () => {
   expect(getMarker()).toHaveProp("tracksViewChanges", true);
 });
 
+test("keeps the order of markers when the order of pins changes", () => {
+  const sawPin = { ...drillPin, id: "saw", accessibilityLabel: "Saw" };
+  render(<TestMap pins={[drillPin, sawPin]} />);
+  screen.rerender(<TestMap pins={[sawPin, drillPin]} />);
+
+  const titles = screen.getAllByTestId("native-marker").map(({ props }) => props.title);
+  expect(titles).toEqual(["Drill", "Saw"]);
+});
+
 test("caps the count that a cluster shows", () => {
   render(<TestMap pins={[{ ...drillPin, kind: "cluster", count: 250 }]} />);
 
