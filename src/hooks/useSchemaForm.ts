@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef } from "react";
 import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import type { z } from "zod";
 
@@ -7,6 +6,8 @@ import { DomainError } from "@domain/common/errors";
 
 import { getErrorMessage } from "@/utils/errors";
 import { showErrorToast } from "@/utils/toast";
+
+import { useIsMounted } from "./useIsMounted";
 
 interface SchemaFormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
@@ -25,20 +26,13 @@ export function useSchemaForm<Input extends FieldValues, Output>({
 }: SchemaFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting, isDirty } = form.formState;
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   async function submitValues(values: Output) {
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!isMounted.current) return showErrorToast(error);
+      if (!isMounted()) return showErrorToast(error);
       const field = error instanceof DomainError ? error.field : undefined;
       const target = field && field in form.getValues() ? (field as Path<Input>) : "root";
       form.setError(target, { message: getErrorMessage(error) }, { shouldFocus: true });
