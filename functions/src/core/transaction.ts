@@ -7,6 +7,7 @@ import {
 } from "firebase-admin/firestore";
 import { z } from "zod";
 
+import { createBatchedReader } from "./batchedReader";
 import { parseDocument } from "./documents";
 import type { Server } from "./server";
 
@@ -32,27 +33,35 @@ function rethrowConflictAsAborted(error: Error): never {
  */
 class BufferedTransaction {
   private readonly writes: (() => void)[] = [];
+  private isClosed = false;
+
+  private readonly readSnapshot = createBatchedReader((paths) =>
+    this.getOpenTransaction().getAll(...paths.map((path) => this.db.doc(path))),
+  );
 
   constructor(
     private readonly db: Firestore,
     private readonly transaction: Transaction,
   ) {}
 
-  /** Resolves to null when no document exists at `path`. */
-  async get<T>(path: string, schema: z.ZodType<T>): Promise<T | null> {
-    const snapshot = await this.transaction.get(this.db.doc(path));
-    return snapshot.exists ? parseDocument(snapshot, schema) : null;
+  /** After a rollback, the SDK begins a new transaction for a read, and never releases its locks. */
+  private getOpenTransaction(): Transaction {
+    if (this.isClosed) throw new Error("Cannot read after the transaction's callback has settled.");
+    return this.transaction;
   }
 
-  /** Like `get` for each of `paths`, in one request. */
-  async getAll<T>(paths: string[], schema: z.ZodType<T>): Promise<(T | null)[]> {
-    if (paths.length === 0) return [];
-    const snapshots = await this.transaction.getAll(...paths.map((path) => this.db.doc(path)));
-    return snapshots.map((snapshot) => (snapshot.exists ? parseDocument(snapshot, schema) : null));
+  /** Resolves to null when no document exists at `path`. */
+  async get<T>(path: string, schema: z.ZodType<T>): Promise<T | null> {
+    const snapshot = await this.readSnapshot(path);
+    return snapshot?.exists ? parseDocument(snapshot, schema) : null;
+  }
+
+  getAll<T>(paths: string[], schema: z.ZodType<T>): Promise<(T | null)[]> {
+    return Promise.all(paths.map((path) => this.get(path, schema)));
   }
 
   async list<T>(query: Query, schema: z.ZodType<T>, maxCount: number): Promise<T[]> {
-    const snapshot = await this.transaction.get(query.limit(maxCount));
+    const snapshot = await this.getOpenTransaction().get(query.limit(maxCount));
     return snapshot.docs.map((document) => parseDocument(document, schema));
   }
 
@@ -70,6 +79,10 @@ class BufferedTransaction {
 
   delete(path: string): void {
     this.writes.push(() => this.transaction.delete(this.db.doc(path)));
+  }
+
+  close(): void {
+    this.isClosed = true;
   }
 
   flushWrites(): void {
@@ -92,7 +105,9 @@ export function runTransaction<T>(
     async (firestoreTransaction) => {
       const transaction = new BufferedTransaction(server.db, firestoreTransaction);
       const context = { ...server, transaction, now: server.getNow() };
-      const result = await callback(context).catch(rethrowConflictAsAborted);
+      const result = await callback(context)
+        .catch(rethrowConflictAsAborted)
+        .finally(() => transaction.close());
       transaction.flushWrites();
       return result;
     },

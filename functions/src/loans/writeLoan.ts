@@ -1,4 +1,4 @@
-import { compact, omit } from "es-toolkit";
+import { compact, forEachAsync, omit } from "es-toolkit";
 
 import { formatDateRange } from "@domain/common/dates";
 import { createLink } from "@domain/common/links";
@@ -37,8 +37,8 @@ export async function announceEvent(
     : loan.participantIds.filter((uid) => uid !== event.actorId);
   const body = compact([`${loan.toolName}, ${formatDateRange(loan)}`, event.detail]).join(" · ");
   const link = createLink("loan", loan.id);
-  for (const recipientId of recipientIds) {
+  await forEachAsync(recipientIds, async (recipientId) => {
     const title = describeLoanEvent(loan, event, recipientId);
     await createNotice(context, recipientId, { category: "loans", title, body, link });
-  }
+  });
 }
