@@ -6,11 +6,12 @@ import { getToolPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
 import { toolSchema } from "@domain/tools/tool";
 
-import { iteratePages } from "../core/documents";
 import type { Job } from "../core/jobs";
+import { processDocuments } from "../core/processDocuments";
 import type { CommandHandler } from "../core/serverModule";
-import { runTransaction } from "../core/transaction";
-import { createAlert, getRecipientId, readListedTool } from "./createAlert";
+import { createAlert, readListedTool } from "./createAlert";
+
+const storedSavedToolSchema = savedToolSchema.extend({ memberId: z.string() });
 
 /** Saving a tool again renews the request for a notice. */
 export const addSavedTool: CommandHandler<"addSavedTool"> = async (context, { toolId }) => {
@@ -56,21 +57,17 @@ export const toolBackAlertsJob: Job<{ toolId: string; borrowerId?: string }> = {
       .where("isWaiting", "==", true)
       .orderBy("createdAt");
 
-    for await (const page of iteratePages(waitingQuery)) {
-      const snapshots = page.filter((snapshot) => getRecipientId(snapshot) !== borrowerId);
-      await Promise.all(
-        snapshots.map((snapshot) =>
-          runTransaction(server, async (context) => {
-            const savedTool = await context.transaction.get(snapshot.ref.path, savedToolSchema);
-            if (
-              savedTool?.isWaiting &&
-              (await createAlert(context, getRecipientId(snapshot), tool, content))
-            ) {
-              context.transaction.update(snapshot.ref.path, { isWaiting: false });
-            }
-          }),
-        ),
-      );
-    }
+    await processDocuments(
+      server,
+      waitingQuery,
+      storedSavedToolSchema,
+      async (context, { memberId, isWaiting }) => {
+        if (!isWaiting || memberId === borrowerId) return;
+        const path = `${getSavedToolsPath(memberId)}/${toolId}`;
+        const isCreated = await createAlert(context, memberId, tool, content);
+        if (isCreated) context.transaction.update(path, { isWaiting: false });
+      },
+      ({ ref }) => ref.path,
+    );
   },
 };

@@ -2,14 +2,15 @@ import type { Query } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { isLoanInProgress } from "@domain/loans/handoff";
-import { OPEN_LOAN_STATES, type Loan } from "@domain/loans/loan";
+import { loanSchema, OPEN_LOAN_STATES, type Loan } from "@domain/loans/loan";
 import { applyAction, applyDeadline } from "@domain/loans/stateMachine";
 
 import type { Job } from "../core/jobs";
+import { processDocuments } from "../core/processDocuments";
 import type { Server } from "../core/server";
 import type { TransactionContext } from "../core/transaction";
 import { isContactBlocked } from "../safety/contact";
-import { createMemberLoansQuery, processLoans } from "./queries";
+import { createMemberLoansQuery } from "./queries";
 import { saveLoanChange } from "./runLoanAction";
 
 function createUnstartedLoansQuery(server: Server, uid: string): Query {
@@ -33,7 +34,8 @@ function cancelUnstartedLoan(
 
 /** Cancels the requests and approved loans of a member who was suspended or deleted. */
 export function cancelMemberLoans(server: Server, uid: string): Promise<void> {
-  return processLoans(server, createUnstartedLoansQuery(server, uid), (context, loan) =>
+  const query = createUnstartedLoansQuery(server, uid);
+  return processDocuments(server, query, loanSchema, (context, loan) =>
     cancelUnstartedLoan(context, loan, null, "This neighbor is no longer on Overfence."),
   );
 }
@@ -45,7 +47,7 @@ export const cancelBlockedLoansJob: Job<{ blockerId: string; blockedId: string }
   async run(server, { blockerId, blockedId }) {
     for (const field of ["lenderId", "borrowerId"]) {
       const query = createUnstartedLoansQuery(server, blockerId).where(field, "==", blockedId);
-      await processLoans(server, query, async (context, loan) => {
+      await processDocuments(server, query, loanSchema, async (context, loan) => {
         // A retried job can run after the block was lifted.
         if (await isContactBlocked(context, blockerId, blockedId)) {
           await cancelUnstartedLoan(context, loan, blockerId);

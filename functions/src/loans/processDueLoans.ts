@@ -1,14 +1,14 @@
 import { max } from "date-fns/max";
 
 import { createLink } from "@domain/common/links";
-import type { Loan } from "@domain/loans/loan";
+import { loanSchema, type Loan } from "@domain/loans/loan";
 import { listDueReminders } from "@domain/loans/reminders";
 import { applyDeadline } from "@domain/loans/stateMachine";
 
+import { processDocuments } from "../core/processDocuments";
 import type { ScheduledTask } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
 import { createNotice } from "../notices/createNotice";
-import { processLoans } from "./queries";
 import { saveLoanChange } from "./runLoanAction";
 
 async function processDueLoan(context: TransactionContext, storedLoan: Loan): Promise<void> {
@@ -27,5 +27,8 @@ async function processDueLoan(context: TransactionContext, storedLoan: Loan): Pr
 /** Stores expiries and sends reminders. It reads only the loans that have something due. */
 export const processDueLoans: ScheduledTask = (server) => {
   const query = server.db.collection("loans").where("nextCheckAt", "<=", server.getNow());
-  return processLoans(server, query, processDueLoan);
+  // The loans of one tool read and write each other.
+  return processDocuments(server, query, loanSchema, processDueLoan, (snapshot) =>
+    snapshot.get("toolId"),
+  );
 };

@@ -1,10 +1,10 @@
 import { DomainError } from "@domain/common/errors";
 import { getSosPath, getSosStatus, SOS_COLLECTION, sosSchema, type Sos } from "@domain/sos/sos";
 
-import { iteratePages } from "../core/documents";
 import { enqueueJob } from "../core/jobs";
+import { processDocuments } from "../core/processDocuments";
 import type { CommandHandler, ScheduledTask } from "../core/serverModule";
-import { runTransaction, type TransactionContext } from "../core/transaction";
+import type { TransactionContext } from "../core/transaction";
 import { syncSosNoticesJob } from "./sosNotices";
 
 /** Stores an open request as closed, or as expired once past `expiresAt`. Idempotent. */
@@ -24,17 +24,10 @@ export const closeSos: CommandHandler<"closeSos"> = async (context, { sosId }) =
   return {};
 };
 
-export const expireSosRequests: ScheduledTask = async (server) => {
+export const expireSosRequests: ScheduledTask = (server) => {
   const query = server.db
     .collection(SOS_COLLECTION)
     .where("status", "==", "open")
     .where("expiresAt", "<=", server.getNow());
-  for await (const page of iteratePages(query)) {
-    await runTransaction(server, async (context) => {
-      const paths = page.map(({ id }) => getSosPath(id));
-      for (const sos of await context.transaction.getAll(paths, sosSchema)) {
-        if (sos) endSos(context, sos);
-      }
-    });
-  }
+  return processDocuments(server, query, sosSchema, endSos, ({ id }) => id);
 };
