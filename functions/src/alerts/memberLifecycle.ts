@@ -7,7 +7,7 @@ import { runTransaction } from "../core/transaction";
 import { getSearchAreaFields, readSavedSearches } from "./savedSearches";
 
 /** Centers the member's saved searches on their current home. */
-export function syncAlertMemberCopies(server: Server, uid: string): Promise<void> {
+export function syncSavedSearchAreas(server: Server, uid: string): Promise<void> {
   return runTransaction(server, async (context) => {
     const [account, searches] = await Promise.all([
       context.transaction.get(getAccountPath(uid), accountSchema),

@@ -4,7 +4,7 @@ import { createProfile } from "./createProfile";
 import { deleteAccount } from "./deleteAccount";
 import { geocodeAddress } from "./geocodeAddress";
 import { removeMemberDataJob } from "./removeMemberData";
-import { syncMemberCopiesJob } from "./syncMemberCopies";
+import { syncHomeCopiesJob, syncMemberCopiesJob } from "./syncMemberCopies";
 import { updateDisplayName, updateHome } from "./updateProfile";
 
 export const memberModule = {
@@ -15,5 +15,5 @@ export const memberModule = {
     updateHome,
     deleteAccount,
   },
-  jobs: [syncMemberCopiesJob, removeMemberDataJob, sendResetCodeJob],
+  jobs: [syncMemberCopiesJob, syncHomeCopiesJob, removeMemberDataJob, sendResetCodeJob],
 } satisfies ServerModule;

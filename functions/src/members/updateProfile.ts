@@ -8,7 +8,7 @@ import type { CommandHandler } from "../core/serverModule";
 import { geocodeAddress } from "./geocodeAddress";
 import { buildHomeFields, generateSecurePublicPoint } from "./home";
 import { readAccount } from "./readAccount";
-import { syncMemberCopiesJob } from "./syncMemberCopies";
+import { syncHomeCopiesJob, syncMemberCopiesJob } from "./syncMemberCopies";
 
 export const updateDisplayName: CommandHandler<"updateDisplayName"> = async (
   context,
@@ -38,6 +38,6 @@ export const updateHome: CommandHandler<"updateHome"> = async (context, input) =
     publicPoint: isMove ? generateSecurePublicPoint(home) : account.publicPoint,
   });
   transaction.update(getMemberPath(member.id), { zip: area.zip });
-  enqueueJob(context, syncMemberCopiesJob, { uid: member.id });
+  enqueueJob(context, syncHomeCopiesJob, { uid: member.id });
   return { zip: area.zip };
 };

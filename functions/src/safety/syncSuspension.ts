@@ -1,36 +1,29 @@
-import { compact } from "es-toolkit";
 import { z } from "zod";
 
 import { getMemberPath, getToolPath } from "@domain/common/paths";
 import { memberSchema } from "@domain/members/member";
-import { getListedStatus, getStatusFields, toolSchema } from "@domain/tools/tool";
+import { getListedStatus, getStatusFields, type Tool } from "@domain/tools/tool";
 
 import type { Job } from "../core/jobs";
-import { runTransaction, type TransactionContext } from "../core/transaction";
+import type { TransactionContext } from "../core/transaction";
 import { cancelMemberLoans } from "../loans/cancelMemberLoans";
-import { iterateToolIdPages } from "../tools/memberLifecycle";
+import { processOwnerTools } from "../tools/memberLifecycle";
 
 /** `isPausedBySuspension` keeps a reinstatement from undoing the owner's own pause. */
-const storedToolSchema = toolSchema.extend({ isPausedBySuspension: z.boolean().default(false) });
+const pauseCauseSchema = z.object({ isPausedBySuspension: z.boolean().default(false) });
 
-/** Reads the owner in each page's transaction, so jobs that run out of order agree. */
-async function syncTools({ transaction }: TransactionContext, uid: string, toolIds: string[]) {
-  const [owner, tools] = await Promise.all([
-    transaction.get(getMemberPath(uid), memberSchema),
-    transaction.getAll(toolIds.map(getToolPath), storedToolSchema),
+/** Reads the owner in each tool's transaction, so jobs that run out of order agree. */
+async function syncToolStatus({ transaction }: TransactionContext, tool: Tool): Promise<void> {
+  const path = getToolPath(tool.id);
+  const [owner, pauseCause] = await Promise.all([
+    transaction.get(getMemberPath(tool.ownerId), memberSchema),
+    transaction.get(path, pauseCauseSchema),
   ]);
-  for (const tool of compact(tools)) {
-    if (owner?.status === "suspended" && tool.status !== "paused") {
-      transaction.update(getToolPath(tool.id), {
-        ...getStatusFields("paused"),
-        isPausedBySuspension: true,
-      });
-    } else if (owner?.status === "active" && tool.isPausedBySuspension) {
-      transaction.update(getToolPath(tool.id), {
-        ...getStatusFields(getListedStatus(tool.bookings)),
-        isPausedBySuspension: false,
-      });
-    }
+  if (owner?.status === "suspended" && tool.status !== "paused") {
+    transaction.update(path, { ...getStatusFields("paused"), isPausedBySuspension: true });
+  } else if (owner?.status === "active" && pauseCause?.isPausedBySuspension) {
+    const status = getListedStatus(tool.bookings);
+    transaction.update(path, { ...getStatusFields(status), isPausedBySuspension: false });
   }
 }
 
@@ -39,9 +32,7 @@ export const syncSuspensionJob: Job<{ uid: string }> = {
   type: "syncSuspension",
   payloadSchema: z.object({ uid: z.string() }),
   async run(server, { uid }) {
-    for await (const toolIds of iterateToolIdPages(server, uid)) {
-      await runTransaction(server, (context) => syncTools(context, uid, toolIds));
-    }
+    await processOwnerTools(server, uid, syncToolStatus);
     const member = await server.db.doc(getMemberPath(uid)).get();
     if (member.get("status") === "suspended") await cancelMemberLoans(server, uid);
   },

@@ -2,7 +2,6 @@ import { range } from "es-toolkit";
 
 import { getDestinationPoint } from "@domain/common/geo";
 import { LIMITS } from "@domain/limits";
-import { syncAlertMemberCopies } from "@functions/alerts/memberLifecycle";
 
 import { readAlerts } from "../../support/alerts";
 import { createMember } from "../../support/members";
@@ -84,10 +83,8 @@ test("a tool that moves nearby with its owner's home notifies the member", async
 
 test("a saved search follows a home move", async () => {
   const newHome = getDestinationPoint(HOME, 30, 90);
-  await server.db
-    .doc(`users/${member.uid}/private/account`)
-    .update({ homeLat: newHome.lat, homeLng: newHome.lng });
-  await syncAlertMemberCopies(server, member.uid);
+  await server.runCommand(member, "updateHome", { homeAddress: "97202", home: newHome });
+  await server.runJobs();
   await createTool(server, owner, { name: "String Trimmer", pickup: newHome });
   expect(await readAlerts(server, member)).toHaveLength(1);
 });

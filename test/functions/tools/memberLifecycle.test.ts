@@ -1,5 +1,9 @@
 import { getPickupPoint } from "@domain/tools/tool";
-import { removeToolMemberData, syncToolMemberCopies } from "@functions/tools/memberLifecycle";
+import {
+  removeToolMemberData,
+  syncToolLocations,
+  syncToolOwnerFields,
+} from "@functions/tools/memberLifecycle";
 
 import { createLoan } from "../../support/loans";
 import { createMember } from "../../support/members";
@@ -18,17 +22,15 @@ const readTool = (tool) => server.readDocument(`tools/${tool.id}`);
 
 async function moveOwnerToAustin() {
   await server.runCommand(owner, "updateHome", { homeAddress: "12 Alder St, Austin, TX 78704" });
-  await syncToolMemberCopies(server, owner.uid);
+  await syncToolLocations(server, owner.uid);
 }
 
-describe("syncToolMemberCopies", () => {
-  const placedPickup = { lat: 45.486, lng: -122.6365 };
-
+describe("syncToolOwnerFields", () => {
   test("copies the owner's new name", async () => {
     const tool = await createTool(server, owner);
     await server.runCommand(owner, "updateDisplayName", { displayName: "Rosa Lee" });
 
-    await syncToolMemberCopies(server, owner.uid);
+    await syncToolOwnerFields(server, owner.uid);
 
     expect((await readTool(tool)).ownerName).toBe("Rosa Lee");
   });
@@ -36,10 +38,14 @@ describe("syncToolMemberCopies", () => {
   test("copies the owner's new rating", async () => {
     const { tool } = await createLoan(server, { lender: owner, state: "closed" });
 
-    await syncToolMemberCopies(server, owner.uid);
+    await syncToolOwnerFields(server, owner.uid);
 
     expect(await readTool(tool)).toMatchObject({ ownerRatingAvg: 5, ownerRatingCount: 1 });
   });
+});
+
+describe("syncToolLocations", () => {
+  const placedPickup = { lat: 45.486, lng: -122.6365 };
 
   test("moves a tool from the previous public point to the new one", async () => {
     const tool = await createTool(server, owner);
@@ -53,6 +59,17 @@ describe("syncToolMemberCopies", () => {
       zip: "78704",
       timeZone: "America/Chicago",
     });
+  });
+
+  test("commits each tool's move separately", async () => {
+    const tools = [await createTool(server, owner), await createTool(server, owner)];
+
+    await moveOwnerToAustin();
+
+    const [first, second] = await server.db.getAll(
+      ...tools.map(({ id }) => server.db.doc(`tools/${id}`)),
+    );
+    expect(first.updateTime).not.toEqual(second.updateTime);
   });
 
   test("leaves a placed pin where it is", async () => {
