@@ -1,6 +1,3 @@
-import type { DocumentSnapshot } from "firebase-admin/firestore";
-import { z } from "zod";
-
 import { createLink } from "@domain/common/links";
 import { getToolPath } from "@domain/common/paths";
 import { toolSchema, type Tool } from "@domain/tools/tool";
@@ -15,11 +12,6 @@ import { isContactBlocked } from "../safety/contact";
 export async function readListedTool({ db }: Server, toolId: string): Promise<Tool | null> {
   const snapshot = await db.doc(getToolPath(toolId)).get();
   return snapshot.get("isListed") === true ? parseDocument(snapshot, toolSchema) : null;
-}
-
-/** The owner of a saved tool or saved search. */
-export function getRecipientId(snapshot: DocumentSnapshot): string {
-  return z.string().parse(snapshot.get("memberId"));
 }
 
 /** Creates a notice about `tool` unless a block forbids it. Resolves to whether it did. */

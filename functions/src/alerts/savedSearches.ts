@@ -1,4 +1,5 @@
-import { chunk, uniqBy } from "es-toolkit";
+import { chunk, forEachAsync } from "es-toolkit";
+import type { Query } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { findSavedSearch, getSavedSearchesPath, savedSearchSchema } from "@domain/alerts/saved";
@@ -11,20 +12,23 @@ import { getPrefixKeys } from "@domain/search/keys";
 import { getLongestTermKeys, matchesSearch } from "@domain/search/query";
 import { getPickupPoint, type Tool } from "@domain/tools/tool";
 
-import { parseDocument } from "../core/documents";
+import { iteratePages, parseDocument } from "../core/documents";
 import type { Job } from "../core/jobs";
 import type { Server } from "../core/server";
 import type { CommandHandler } from "../core/serverModule";
 import { runTransaction, type TransactionContext } from "../core/transaction";
 import { readAccount } from "../members/readAccount";
-import { createAlert, getRecipientId, readListedTool } from "./createAlert";
+import { createAlert, readListedTool } from "./createAlert";
 
 /** Each key repeats the query's filters and sort orders, of which Firestore allows 100. */
 const KEYS_PER_QUERY = 9;
-/** Searches beyond this many stay saved for the next listing. */
-const CANDIDATES_PER_QUERY = 100;
+export const CANDIDATE_PAGE_SIZE = 100;
 
-const storedSearchSchema = savedSearchSchema.extend({ center: geoPointSchema });
+const storedSearchSchema = savedSearchSchema.extend({
+  memberId: z.string(),
+  center: geoPointSchema,
+});
+type StoredSearch = z.infer<typeof storedSearchSchema>;
 
 export function getSearchAreaFields(account: Account, radiusKm: number) {
   const center = getHomePoint(account);
@@ -59,30 +63,37 @@ export const addSavedSearch: CommandHandler<"addSavedSearch"> = async (context, 
   return {};
 };
 
-/** Reads only the searches that share a word with `tool` and whose box holds its pickup point. */
-async function findMatchingSearches({ db }: Server, tool: Tool) {
-  const results = await Promise.all(
-    chunk(getPrefixKeys(tool.name), KEYS_PER_QUERY).map((keys) =>
-      db
-        .collectionGroup("savedSearches")
-        .where("keys", "array-contains-any", keys)
-        .where("east", ">=", tool.pickupLng)
-        .where("north", ">=", tool.pickupLat)
-        .where("south", "<=", tool.pickupLat)
-        .where("west", "<=", tool.pickupLng)
-        .limit(CANDIDATES_PER_QUERY)
-        .get(),
-    ),
+/** The searches that have one of `keys`, and whose box holds the pickup point of `tool`. */
+function createCandidatesQuery({ db }: Server, tool: Tool, keys: string[]): Query {
+  return db
+    .collectionGroup("savedSearches")
+    .where("keys", "array-contains-any", keys)
+    .where("east", ">=", tool.pickupLng)
+    .where("north", ">=", tool.pickupLat)
+    .where("south", "<=", tool.pickupLat)
+    .where("west", "<=", tool.pickupLng);
+}
+
+function isMatchingSearch({ memberId, text, center, radiusKm }: StoredSearch, tool: Tool): boolean {
+  return (
+    memberId !== tool.ownerId &&
+    getDistanceKm(center, getPickupPoint(tool)) <= radiusKm &&
+    matchesSearch(text, tool.name)
   );
-  const candidates = results.flatMap(({ docs }) => docs);
-  return uniqBy(candidates, ({ ref }) => ref.path).filter((snapshot) => {
-    const { text, center, radiusKm } = parseDocument(snapshot, storedSearchSchema);
-    return (
-      getRecipientId(snapshot) !== tool.ownerId &&
-      getDistanceKm(center, getPickupPoint(tool)) <= radiusKm &&
-      matchesSearch(text, tool.name)
-    );
+}
+
+async function findMatchingSearchPaths(server: Server, tool: Tool): Promise<string[]> {
+  const paths = new Set<string>();
+  await forEachAsync(chunk(getPrefixKeys(tool.name), KEYS_PER_QUERY), async (keys) => {
+    const query = createCandidatesQuery(server, tool, keys);
+    for await (const page of iteratePages(query, CANDIDATE_PAGE_SIZE)) {
+      for (const snapshot of page) {
+        const search = parseDocument(snapshot, storedSearchSchema);
+        if (isMatchingSearch(search, tool)) paths.add(snapshot.ref.path);
+      }
+    }
   });
+  return [...paths];
 }
 
 /** Notifies the members whose saved search a newly listed, renamed or moved tool matches. */
@@ -92,19 +103,16 @@ export const listingAlertsJob: Job<{ toolId: string }> = {
   async run(server, { toolId }) {
     const tool = await readListedTool(server, toolId);
     if (!tool) return;
-    const snapshots = await findMatchingSearches(server, tool);
-    await Promise.all(
-      snapshots.map((snapshot) =>
-        runTransaction(server, async (context) => {
-          const search = await context.transaction.get(snapshot.ref.path, savedSearchSchema);
-          if (!search) return;
-          const isCreated = await createAlert(context, getRecipientId(snapshot), tool, {
-            title: `New match for “${search.text}”`,
-            body: `${tool.ownerName} listed ${tool.name} near you.`,
-          });
-          if (isCreated) context.transaction.delete(snapshot.ref.path);
-        }),
-      ),
+    await forEachAsync(await findMatchingSearchPaths(server, tool), (path) =>
+      runTransaction(server, async (context) => {
+        const search = await context.transaction.get(path, storedSearchSchema);
+        if (!search) return;
+        const isCreated = await createAlert(context, search.memberId, tool, {
+          title: `New match for “${search.text}”`,
+          body: `${tool.ownerName} listed ${tool.name} near you.`,
+        });
+        if (isCreated) context.transaction.delete(path);
+      }),
     );
   },
 };

@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 
 import { getDestinationPoint } from "@domain/common/geo";
 import { LIMITS } from "@domain/limits";
+import { CANDIDATE_PAGE_SIZE } from "@functions/alerts/savedSearches";
 
 import { readAlerts } from "../../support/alerts";
 import { createMember } from "../../support/members";
@@ -53,6 +54,25 @@ test.each([
 ])("a listing that %s sends no notice", async (_, fields) => {
   await createTool(server, owner, fields);
   expect(await readAlerts(server, member)).toEqual([]);
+});
+
+test("a full page of searches that match only one word does not hide a match", async () => {
+  const [search] = await readSavedSearches();
+  const otherSearch = {
+    ...search,
+    memberId: "other",
+    text: "Bush Whackers",
+    east: search.east - 0.001,
+  };
+  const batch = server.db.batch();
+  for (const index of range(CANDIDATE_PAGE_SIZE)) {
+    batch.create(server.db.doc(`users/other/savedSearches/${index}`), otherSearch);
+  }
+  await batch.commit();
+
+  await createTool(server, owner, { name: "Weed Whacker" });
+
+  expect(await readAlerts(server, member)).toHaveLength(1);
 });
 
 test("the member's own listing sends no notice", async () => {
