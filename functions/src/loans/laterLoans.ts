@@ -4,7 +4,7 @@ import { addLocalDays, formatLocalDate, getLocalDate } from "@domain/common/date
 import { isToolOverdue } from "@domain/loans/availability";
 import { isLoanOverdue } from "@domain/loans/deadlines";
 import { appendLoanEvent } from "@domain/loans/events";
-import type { Loan, LoanEvent } from "@domain/loans/loan";
+import type { Loan, LoanEvent, LoanState } from "@domain/loans/loan";
 import type { Tool } from "@domain/tools/tool";
 
 import type { TransactionContext } from "../core/transaction";
@@ -27,8 +27,7 @@ async function setToolDelay(
 }
 
 /** The next approved loan, and any other that starts by tomorrow. */
-function selectUpcomingLoans(loans: Loan[], now: Date): Loan[] {
-  const approvedLoans = loans.filter(({ state }) => state === "approved");
+function selectUpcomingLoans(approvedLoans: Loan[], now: Date): Loan[] {
   return sortBy(approvedLoans, ["startDate"]).filter(
     ({ startDate, timeZone }, index) =>
       index === 0 || startDate <= addLocalDays(getLocalDate(now, timeZone), 1),
@@ -45,7 +44,9 @@ export async function updateLaterLoans(
   const isNewlyUnresolved = loan.outcome === "unresolved" && previousLoan.outcome === null;
   if (!isNewlyUnresolved && !isLoanOverdue(loan, now) && !isLoanOverdue(previousLoan, now)) return;
 
-  const toolLoans = await listToolLoans(context, loan.toolId, ["requested", "approved"]);
+  // A delay concerns no request, and writing one could undo its decline in this transaction.
+  const states: LoanState[] = isNewlyUnresolved ? ["requested", "approved"] : ["approved"];
+  const toolLoans = await listToolLoans(context, loan.toolId, states);
   const laterLoans = toolLoans.filter(({ id }) => id !== loan.id);
   if (isNewlyUnresolved) {
     const detail = "That loan ended unresolved, so the tool may not be available.";

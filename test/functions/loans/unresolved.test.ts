@@ -1,7 +1,7 @@
 import { findDeletionHold } from "@functions/loans/memberLifecycle";
 import { runTransaction } from "@functions/core/transaction";
 
-import { createLoan, readLoan, recordHandoff } from "../../support/loans";
+import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
 import { createTestServer } from "../../support/server";
 import { countNotices, getPortlandTime, readLoanNotices, runScheduleAt } from "./helpers";
 
@@ -99,4 +99,26 @@ describe("when a lender ends a loan that is 14 days overdue", () => {
 
     expect(hold).toBeNull();
   });
+});
+
+test("a warned request stays declined when a late loan's extension takes its dates", async () => {
+  const loan = await createLoan(server, { state: "active" });
+  const { lender, tool } = loan;
+  const lateLoan = await createLoan(server, {
+    state: "approved",
+    lender,
+    tool,
+    startDate: "2030-06-17",
+  });
+  const request = await createLoan(server, { lender, tool, startDate: "2030-06-22" });
+  server.setNow(getPortlandTime("2030-06-17"));
+  await closeUnresolved(loan, lender);
+  await completeHandoff(server, lateLoan, "pickup");
+  server.setNow(getPortlandTime("2030-06-20"));
+  const input = { loanId: lateLoan.id, endDate: "2030-06-22" };
+  await server.runCommand(lateLoan.borrower, "requestExtension", input);
+
+  await server.runCommand(lender, "approveExtension", input);
+
+  expect((await readLoan(server, request.id)).state).toBe("declined");
 });
