@@ -1,4 +1,4 @@
-import { difference } from "es-toolkit";
+import { countBy, difference, forEachAsync } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
 
 import { DomainError } from "@domain/common/errors";
@@ -29,7 +29,7 @@ function changeReferenceCount(
   { transaction, now }: TransactionContext,
   photo: Photo,
   field: ReferenceCountField,
-  delta: 1 | -1,
+  delta: number,
 ): void {
   const totalCount = photo.toolReferenceCount + photo.loanReferenceCount + delta;
   transaction.update(getPhotoPath(photo.id), {
@@ -38,16 +38,16 @@ function changeReferenceCount(
   });
 }
 
-/** Subtracts one reference from `field` of each photo in `urls`. */
+/** Subtracts one reference from `field` for each item of `urls`, which may repeat. */
 export async function releasePhotos(
   context: TransactionContext,
   field: ReferenceCountField,
   urls: readonly string[],
 ): Promise<void> {
-  for (const url of urls) {
+  await forEachAsync(Object.entries(countBy(urls, (url) => url)), async ([url, count]) => {
     const photo = await readPhotoByUrl(context, url);
-    if (photo) changeReferenceCount(context, photo, field, -1);
-  }
+    if (photo) changeReferenceCount(context, photo, field, -count);
+  });
 }
 
 /** `loanId` is null for a tool's photos. */
@@ -58,15 +58,15 @@ async function updateReferences(
 ): Promise<void> {
   const field = loanId ? "loanReferenceCount" : "toolReferenceCount";
 
-  for (const url of nextUrls) {
-    if (context.adapters.isExternalPhotoAllowed(url)) continue;
+  await forEachAsync(nextUrls, async (url) => {
+    if (context.adapters.isExternalPhotoAllowed(url)) return;
     const photo = await readPhotoByUrl(context, url);
     if (photo?.uploaderId !== context.caller.uid || photo.loanId !== loanId) {
       const message = "One of these photos isn't available. Remove it and add it again.";
       throw new DomainError("invalid-argument", message, "photoUrls");
     }
     if (!previousUrls.includes(url)) changeReferenceCount(context, photo, field, 1);
-  }
+  });
 
   await releasePhotos(context, field, difference(previousUrls, nextUrls));
 }

@@ -5,6 +5,7 @@ import { runTransaction } from "@functions/core/transaction";
 import { deleteMemberPhotos, deleteOwnPhoto } from "@functions/media/deletePhotos";
 import { getFileKey } from "@functions/media/photo";
 import {
+  releasePhotos,
   retainToolPhotoForLoan,
   updateHandoffPhotos,
   updateToolPhotos,
@@ -151,6 +152,14 @@ describe("the sweep", () => {
     await setToolPhotos([], [url]);
     await sweepAfterDays(8);
     expect(await isStored(url)).toBe(true);
+  });
+
+  it("deletes a photo whose two references were released together", async () => {
+    const url = await createHandoffPhoto();
+    await setHandoffPhotos([url]);
+    await runAsLender((context) => releasePhotos(context, "loanReferenceCount", [url, url]));
+    await sweepAfterDays(8);
+    expect(await isStored(url)).toBe(false);
   });
 
   it("deletes a handoff photo that was replaced", async () => {
