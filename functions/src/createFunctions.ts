@@ -37,8 +37,9 @@ export function createFunctions(createAdapters: AdapterFactory) {
       { document: "{collection}/{conversationId}/messages/{messageId}", retry: true },
       (event) => deliverMessage(getServer(), event.params),
     ),
-    onNoticeCreated: onDocumentCreated("users/{uid}/notices/{noticeId}", (event) =>
-      pushNotice(getServer(), event.params),
+    onNoticeCreated: onDocumentCreated(
+      { document: "users/{uid}/notices/{noticeId}", retry: true },
+      (event) => pushNotice(getServer(), event.params),
     ),
     onJobCreated: onDocumentCreated(
       { document: "jobs/{jobId}", timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
