@@ -13,9 +13,9 @@ import { getLongestTermKeys, matchesSearch } from "@domain/search/query";
 import { getPickupPoint, type Tool } from "@domain/tools/tool";
 
 import { iteratePages, parseDocument } from "../core/documents";
+import type { CommandHandler } from "../core/handlers";
 import type { Job } from "../core/jobs";
 import type { Server } from "../core/server";
-import type { CommandHandler } from "../core/serverModule";
 import { runTransaction, type TransactionContext } from "../core/transaction";
 import { readAccount } from "../members/readAccount";
 import { createAlert, readListedTool } from "./createAlert";

@@ -6,9 +6,9 @@ import { getToolPath } from "@domain/common/paths";
 import { LIMITS } from "@domain/limits";
 import { toolSchema } from "@domain/tools/tool";
 
+import type { CommandHandler } from "../core/handlers";
 import type { Job } from "../core/jobs";
 import { processDocuments } from "../core/processDocuments";
-import type { CommandHandler } from "../core/serverModule";
 import { createAlert, readListedTool } from "./createAlert";
 
 const storedSavedToolSchema = savedToolSchema.extend({ memberId: z.string() });

@@ -8,7 +8,7 @@ import {
 import { messageSchema } from "@domain/chat/message";
 import { DomainError } from "@domain/common/errors";
 
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 
 export const MARK_READ_BATCH_SIZE = 200;
 

@@ -8,8 +8,8 @@ import {
 } from "@domain/chat/thread";
 import { DomainError } from "@domain/common/errors";
 
+import type { CommandHandler, MemberContext } from "../core/handlers";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler, MemberContext } from "../core/serverModule";
 import { readContactableMember } from "../safety/contact";
 
 /** Creates the thread between the caller and `otherId` unless it exists. */

@@ -15,8 +15,8 @@ import {
   requireValidSignIn,
   type Caller,
 } from "../core/caller";
+import type { SignedInContext } from "../core/handlers";
 import type { Server } from "../core/server";
-import type { SignedInContext } from "../core/serverModule";
 import { runTransaction } from "../core/transaction";
 import { COMMAND_HANDLERS } from "./registry";
 

@@ -4,7 +4,7 @@ import { LIMITS } from "@domain/limits";
 import { isToolOverdue } from "@domain/loans/availability";
 import { pickupDirectionsSchema } from "@domain/tools/pickupDirections";
 
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 import { readContactableMember } from "../safety/contact";
 import { readCompetingCalendar, requireFreeDates } from "./bookings";
 import { declineOverlappingRequests } from "./declineRequests";

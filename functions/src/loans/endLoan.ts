@@ -1,7 +1,7 @@
 import { DomainError } from "@domain/common/errors";
 import { getOtherParty } from "@domain/loans/loan";
 
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 import { runLoanAction } from "./runLoanAction";
 
 export const cancelLoan: CommandHandler<"cancelLoan"> = (context, input) =>

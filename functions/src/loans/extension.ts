@@ -4,7 +4,7 @@ import { LOAN_TOO_LONG_MESSAGE } from "@domain/loans/commands";
 import type { Loan } from "@domain/loans/loan";
 import { getAddedDates, getExtensionDates, getMaxEndDate } from "@domain/loans/scheduling";
 
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 import { readContactableMember } from "../safety/contact";
 import { readCompetingCalendar, requireFreeDates } from "./bookings";
 import { declineOverlappingRequests } from "./declineRequests";

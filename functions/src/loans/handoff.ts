@@ -6,7 +6,7 @@ import { DomainError } from "@domain/common/errors";
 import { getOtherParty, type HandoffRecord, type Loan } from "@domain/loans/loan";
 import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
-import type { CommandHandler, MemberContext } from "../core/serverModule";
+import type { CommandHandler, MemberContext } from "../core/handlers";
 import { updateHandoffPhotos } from "../media/photoReferences";
 import { readContactableMember } from "../safety/contact";
 import { declineOverlappingRequests } from "./declineRequests";

@@ -5,7 +5,7 @@ import type { Loan } from "@domain/loans/loan";
 import { getMeetingDates } from "@domain/loans/scheduling";
 import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 import { readCompetingCalendar } from "./bookings";
 import { requireValidPickupDate } from "./pickup";
 import { runLoanAction } from "./runLoanAction";

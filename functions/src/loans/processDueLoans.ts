@@ -5,8 +5,8 @@ import { loanSchema, type Loan } from "@domain/loans/loan";
 import { listDueReminders } from "@domain/loans/reminders";
 import { applyDeadline } from "@domain/loans/stateMachine";
 
+import type { ScheduledTask } from "../core/handlers";
 import { processDocuments } from "../core/processDocuments";
-import type { ScheduledTask } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
 import { createNotice } from "../notices/createNotice";
 import { saveLoanChange } from "./runLoanAction";

@@ -3,8 +3,8 @@ import { getOtherParty } from "@domain/loans/loan";
 import { recalculateRating, type Review } from "@domain/loans/review";
 import { memberSchema } from "@domain/members/member";
 
+import type { CommandHandler } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
-import type { CommandHandler } from "../core/serverModule";
 import { syncRatingCopiesJob } from "../tools/memberLifecycle";
 import { runLoanAction } from "./runLoanAction";
 

@@ -8,8 +8,8 @@ import { loanSchema, OPEN_LOAN_STATES, type Loan, type LoanEvent } from "@domain
 import { isBorrowingUnlocked } from "@domain/members/member";
 import { toolSchema, type Tool } from "@domain/tools/tool";
 
+import type { CommandHandler, MemberContext } from "../core/handlers";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler, MemberContext } from "../core/serverModule";
 import { retainToolPhotoForLoan } from "../media/photoReferences";
 import { readContactableMember } from "../safety/contact";
 import { requireFreeDates } from "./bookings";

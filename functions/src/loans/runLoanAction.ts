@@ -11,8 +11,8 @@ import {
 } from "@domain/loans/stateMachine";
 import type { LoanAction } from "@domain/loans/transitions";
 
+import type { MemberContext } from "../core/handlers";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { MemberContext } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
 import { syncBooking } from "./bookings";
 import { updateLaterLoans } from "./laterLoans";

@@ -4,7 +4,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { DomainError } from "@domain/common/errors";
 import { parsePhotoId } from "@domain/photos/urls";
 
-import type { MemberContext } from "../core/serverModule";
+import type { MemberContext } from "../core/handlers";
 import type { TransactionContext } from "../core/transaction";
 import { getPhotoPath, photoSchema, type Photo } from "./photo";
 

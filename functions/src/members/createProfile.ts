@@ -4,7 +4,7 @@ import type { Account } from "@domain/members/account";
 import type { Member } from "@domain/members/member";
 
 import { requireActiveMember } from "../core/caller";
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 import { geocodeAddress } from "./geocodeAddress";
 import { buildHomeFields, generateSecurePublicPoint } from "./home";
 import { redeemInviteCode, reserveInviteCode } from "./inviteCodes";

@@ -6,8 +6,8 @@ import { LIMITS } from "@domain/limits";
 import { getOtherParty } from "@domain/loans/loan";
 import { FORMER_MEMBER_NAME, type Member } from "@domain/members/member";
 
+import type { CommandHandler } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
-import type { CommandHandler } from "../core/serverModule";
 import { findDeletionHold } from "../loans/memberLifecycle";
 import { getResetRecordPath } from "../passwordReset/resetRecord";
 import { getInviteCodePath } from "./inviteCodes";

@@ -2,9 +2,9 @@ import { getAccountPath, getMemberPath } from "@domain/common/paths";
 import { getHomePoint } from "@domain/members/account";
 import { isHomeMove } from "@domain/members/home";
 
+import type { CommandHandler } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler } from "../core/serverModule";
 import { geocodeAddress } from "./geocodeAddress";
 import { buildHomeFields, generateSecurePublicPoint } from "./home";
 import { readAccount } from "./readAccount";

@@ -3,8 +3,8 @@ import { z } from "zod";
 
 import { pushContentSchema } from "../adapters/pushSender";
 import { iteratePages, parseDocument } from "../core/documents";
+import type { ScheduledTask } from "../core/handlers";
 import type { Server } from "../core/server";
-import type { ScheduledTask } from "../core/serverModule";
 import { sendToDevice } from "./sendToDevice";
 
 const RETRY_COLLECTION = "pushRetries";

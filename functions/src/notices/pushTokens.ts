@@ -9,8 +9,8 @@ import { LIMITS } from "@domain/limits";
 import { pushTokenSchema } from "@domain/notices/pushToken";
 
 import { iteratePages } from "../core/documents";
+import type { CommandHandler } from "../core/handlers";
 import type { Server } from "../core/server";
-import type { CommandHandler } from "../core/serverModule";
 
 /** `pushTokens/{sha256(token)}`. The id derives from the token, so a token has one owner. */
 const registrationSchema = pushTokenSchema.extend({

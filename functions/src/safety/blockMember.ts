@@ -6,8 +6,8 @@ import { LIMITS } from "@domain/limits";
 import { memberSchema } from "@domain/members/member";
 import { getSosNoticePath } from "@domain/sos/sos";
 
+import type { CommandHandler } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
-import type { CommandHandler } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
 import { cancelBlockedLoansJob } from "../loans/cancelMemberLoans";
 import { readAccount } from "../members/readAccount";

@@ -3,7 +3,7 @@ import { getAccountPath, getMemberPath } from "@domain/common/paths";
 import { accountSchema } from "@domain/members/account";
 import { memberSchema, type Member } from "@domain/members/member";
 
-import type { MemberContext } from "../core/serverModule";
+import type { MemberContext } from "../core/handlers";
 import type { TransactionContext } from "../core/transaction";
 
 interface BlockList {

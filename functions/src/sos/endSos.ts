@@ -1,9 +1,9 @@
 import { DomainError } from "@domain/common/errors";
 import { getSosPath, getSosStatus, SOS_COLLECTION, sosSchema, type Sos } from "@domain/sos/sos";
 
+import type { CommandHandler, ScheduledTask } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
 import { processDocuments } from "../core/processDocuments";
-import type { CommandHandler, ScheduledTask } from "../core/serverModule";
 import type { TransactionContext } from "../core/transaction";
 import { syncSosNoticesJob } from "./sosNotices";
 

@@ -8,7 +8,7 @@ import {
 } from "@domain/sos/sos";
 
 import { openSosThread } from "../chat/threads";
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 
 export const replyToSos: CommandHandler<"replyToSos"> = async (context, { sosId }) => {
   const { transaction, member, now } = context;

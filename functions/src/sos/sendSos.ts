@@ -3,9 +3,9 @@ import { addHours } from "date-fns/addHours";
 import { DomainError } from "@domain/common/errors";
 import { getSosPath, getSosStatus, SOS_COLLECTION, type Sos } from "@domain/sos/sos";
 
+import type { CommandHandler } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler } from "../core/serverModule";
 import { readAccount } from "../members/readAccount";
 import { deliverSosJob } from "./deliverSos";
 import { getDeliveryPath, type Delivery } from "./delivery";

@@ -10,8 +10,8 @@ import {
 } from "@domain/tools/blockedRanges";
 import type { Tool } from "@domain/tools/tool";
 
+import type { CommandHandler, MemberContext } from "../core/handlers";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler, MemberContext } from "../core/serverModule";
 import { readOwnTool } from "./readOwnTool";
 
 export const blockToolDates: CommandHandler<"blockToolDates"> = async (context, input) => {

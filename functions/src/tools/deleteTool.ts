@@ -1,7 +1,7 @@
 import { getMemberPath, getPickupDirectionsPath, getToolPath } from "@domain/common/paths";
 import type { Tool } from "@domain/tools/tool";
 
-import type { CommandHandler } from "../core/serverModule";
+import type { CommandHandler } from "../core/handlers";
 import type { TransactionContext } from "../core/transaction";
 import { declineRequestsForDeletedTool } from "../loans/toolLifecycle";
 import { releasePhotos } from "../media/photoReferences";

@@ -2,7 +2,7 @@ import { DomainError } from "@domain/common/errors";
 import { getToolPath } from "@domain/common/paths";
 import { toolSchema, type Tool } from "@domain/tools/tool";
 
-import type { MemberContext } from "../core/serverModule";
+import type { MemberContext } from "../core/handlers";
 
 export async function readOwnTool(context: MemberContext, toolId: string): Promise<Tool> {
   const tool = await context.transaction.get(getToolPath(toolId), toolSchema);

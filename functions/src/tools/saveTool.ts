@@ -9,9 +9,9 @@ import { getSearchFields } from "@domain/search/keys";
 import { getPickupPoint, getStatusFields, type Tool } from "@domain/tools/tool";
 
 import { listingAlertsJob } from "../alerts/savedSearches";
+import type { CommandHandler, MemberContext } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler, MemberContext } from "../core/serverModule";
 import { updateLoanParts, updateLoanPickupDirections } from "../loans/toolLifecycle";
 import { updateToolPhotos } from "../media/photoReferences";
 import { readAccount } from "../members/readAccount";

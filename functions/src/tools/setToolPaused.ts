@@ -4,9 +4,9 @@ import { getListedStatus, getStatusFields } from "@domain/tools/tool";
 
 import { listingAlertsJob } from "../alerts/savedSearches";
 import { toolBackAlertsJob } from "../alerts/savedTools";
+import type { CommandHandler } from "../core/handlers";
 import { enqueueJob } from "../core/jobs";
 import { consumeRateLimit } from "../core/rateLimit";
-import type { CommandHandler } from "../core/serverModule";
 import { clearResumedToolDelay } from "../loans/laterLoans";
 import { readOwnTool } from "./readOwnTool";
 

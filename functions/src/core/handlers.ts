@@ -2,7 +2,6 @@ import type { CommandName, CommandResult, Commands, ParsedCommandInput } from "@
 import type { Member } from "@domain/members/member";
 
 import type { Caller } from "./caller";
-import type { Job } from "./jobs";
 import type { Server } from "./server";
 import type { TransactionContext } from "./transaction";
 
@@ -30,10 +29,3 @@ export type CommandHandlers = { [Name in CommandName]: CommandHandler<Name> };
 
 /** Runs on every tick of the schedule. It must be idempotent and read in pages. */
 export type ScheduledTask = (server: Server) => Promise<void>;
-
-/** What one subject adds to the server. */
-export interface ServerModule {
-  commands?: Partial<CommandHandlers>;
-  jobs?: Job<unknown>[];
-  scheduledTasks?: ScheduledTask[];
-}
