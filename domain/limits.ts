@@ -68,7 +68,7 @@ export const LIMITS = {
   sosRadiusKm: 3,
   sosRecipientMaxCount: 5000,
 
-  reportReasonMaxLength: 500,
+  /** The rules allow 500 for the category and the details together. */
   reportDetailsMaxLength: 450,
 
   requestMaxBytes: 32 * 1024,

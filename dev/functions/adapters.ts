@@ -1,5 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
 
+import { getMediaUrl } from "@domain/photos/urls";
 import type { ServerAdapters } from "@functions/adapters";
 import { createFirestoreFileStore } from "@functions/media/fileStore";
 import { createPhotoClassifier } from "@functions/suggestions/photoClassifier";
@@ -9,7 +10,7 @@ export const MAILBOX_COLLECTION = "devMailbox";
 export const PUSH_OUTBOX_COLLECTION = "devPushOutbox";
 
 export function createDevServerAdapters(db: Firestore): ServerAdapters {
-  const mediaUrl = `${process.env.FUNCTIONS_URL}/media`;
+  const mediaUrl = getMediaUrl(process.env.FUNCTIONS_URL ?? "");
   return {
     fileStore: createFirestoreFileStore(db),
     mediaUrl,

@@ -12,7 +12,7 @@ import { createNotice } from "@functions/notices/createNotice";
 import { syncSuspensionJob } from "@functions/safety/syncSuspension";
 import { endSos } from "@functions/sos/endSos";
 import { findOpenSos } from "@functions/sos/queries";
-import { deleteTool } from "@functions/tools/deleteTool";
+import { deleteOwnerTool } from "@functions/tools/deleteTool";
 import { syncRatingCopiesJob } from "@functions/tools/memberLifecycle";
 
 import { quoteText } from "./reports";
@@ -36,13 +36,11 @@ function createRemovalNotice(context: TransactionContext, authorId: string, subj
   });
 }
 
-/** Runs the owner's own `deleteTool`, so requests, photos and the tool count all follow. */
 export function removeTool(server: Server, toolId: string): Promise<string> {
   return runTransaction(server, async (context) => {
     const tool = await requireDocument(context, getToolPath(toolId), toolSchema);
     const owner = await requireMember(context, tool.ownerId);
-    const caller = { uid: owner.id, email: "", signedInAt: context.now };
-    await deleteTool({ ...context, caller, member: owner }, { toolId });
+    await deleteOwnerTool(context, owner, tool);
     await createRemovalNotice(context, owner.id, `listing for ${tool.name}`);
     return `Removed tool ${toolId} ${quoteText(tool.name)}.`;
   });

@@ -1,3 +1,4 @@
+import { maxBy } from "es-toolkit";
 import {
   collection,
   doc,
@@ -11,9 +12,11 @@ import {
 } from "firebase/firestore";
 
 import { LIMITS } from "@domain/limits";
+import { REPORT_CATEGORIES, reportFormSchema } from "@domain/safety/report";
 
 import { setUpRules } from "../support/rules";
 
+const REASON_MAX_LENGTH = 500;
 const REPORT = {
   reporterId: "owner",
   targetType: "user",
@@ -61,15 +64,23 @@ describe("a report", () => {
 
   test("may fill the length limit", () =>
     expectAllowedOnlyFor(["owner"], (db) =>
-      createReport(db, { reason: "a".repeat(LIMITS.reportReasonMaxLength) }),
+      createReport(db, { reason: "a".repeat(REASON_MAX_LENGTH) }),
     ));
+
+  test("may hold the longest reason of the form", () => {
+    const { reason } = reportFormSchema.parse({
+      category: maxBy(Object.values(REPORT_CATEGORIES).flat(), ({ length }) => length),
+      details: "a".repeat(LIMITS.reportDetailsMaxLength),
+    });
+    return expectAllowedOnlyFor(["owner"], (db) => createReport(db, { reason }));
+  });
 
   test.each([
     ["an earlier report on the same target", { targetId: "partner" }],
     ["a target that does not exist", { targetId: "missing" }],
     ["an unknown target type", { targetType: "loan" }],
     ["an empty reason", { reason: "" }],
-    ["a reason over the limit", { reason: "a".repeat(LIMITS.reportReasonMaxLength + 1) }],
+    ["a reason over the limit", { reason: "a".repeat(REASON_MAX_LENGTH + 1) }],
     ["an extra field", { isResolved: true }],
   ])("is denied with %s", (_description, changes) =>
     expectDenied((db) => createReport(db, changes)),

@@ -1,4 +1,5 @@
 import { getMemberPath, getPickupDirectionsPath, getToolPath } from "@domain/common/paths";
+import type { Member } from "@domain/members/member";
 import type { Tool } from "@domain/tools/tool";
 
 import type { CommandHandler } from "../core/handlers";
@@ -17,9 +18,17 @@ export async function removeListing(context: TransactionContext, tool: Tool): Pr
   context.transaction.delete(getPickupDirectionsPath(tool.id));
 }
 
+/** Removes `tool` and subtracts it from the tool count of `owner`. */
+export function deleteOwnerTool(
+  context: TransactionContext,
+  owner: Member,
+  tool: Tool,
+): Promise<void> {
+  context.transaction.update(getMemberPath(owner.id), { toolCount: owner.toolCount - 1 });
+  return removeListing(context, tool);
+}
+
 export const deleteTool: CommandHandler<"deleteTool"> = async (context, { toolId }) => {
-  const { transaction, member } = context;
-  await removeListing(context, await readOwnTool(context, toolId));
-  transaction.update(getMemberPath(member.id), { toolCount: member.toolCount - 1 });
+  await deleteOwnerTool(context, context.member, await readOwnTool(context, toolId));
   return {};
 };
