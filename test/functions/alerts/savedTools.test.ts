@@ -6,18 +6,20 @@ import { toolBackAlertsJob } from "@functions/alerts/savedTools";
 import { readAlerts } from "../../support/alerts";
 import { completeHandoff, createLoan } from "../../support/loans";
 import { createMember } from "../../support/members";
+import { createSeeder } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { createTool } from "../../support/tools";
 
-let server;
-let owner;
-let member;
-let tool;
+const seedMembers = createSeeder(async (server) => {
+  const [owner, member] = await Promise.all([createMember(server), createMember(server)]);
+  return { owner, member, tool: await createTool(server, owner) };
+});
+
+let server, owner, member, tool;
 
 beforeEach(async () => {
   server = createTestServer();
-  [owner, member] = await Promise.all([createMember(server), createMember(server)]);
-  tool = await createTool(server, owner);
+  ({ owner, member, tool } = await seedMembers(server));
 });
 afterEach(() => server.close());
 

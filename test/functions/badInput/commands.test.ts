@@ -7,8 +7,9 @@ import { DomainError } from "@domain/common/errors";
 import { runCommand } from "@functions/dispatch/runCommand";
 
 import { readDocumentVersions } from "../../support/documentVersions";
-import { createBorrower, createLoan, recordHandoff } from "../../support/loans";
+import { createBorrower, recordHandoff } from "../../support/loans";
 import { uploadPhoto } from "../../support/photos";
+import { createSeeder, seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { sendSos } from "../../support/sos";
 import {
@@ -116,12 +117,16 @@ const UNRESTRICTED_COMMANDS = [
   ...["blockMember", "unblockMember", "addSavedTool", "addSavedSearch"],
 ];
 
+/** Lives outside the radius of the parties' SOS requests. */
+const seedOutsider = createSeeder((server) => createBorrower(server, { homeAddress: "78704" }));
+
 describe.each(COMMAND_NAMES)("%s", (command) => {
-  let server, loan, caller, validInput;
+  let server, outsider, loan, caller, validInput;
 
   beforeAll(async () => {
     server = createTestServer();
-    loan = await createLoan(server, { state: LOAN_STATES[command] ?? "approved" });
+    outsider = await seedOutsider(server);
+    loan = await seedLoan(server, { state: LOAN_STATES[command] ?? "approved" });
     [caller, validInput] = await describeValidCalls(server, loan)[command]();
   });
   afterAll(() => server.close());
@@ -143,7 +148,6 @@ describe.each(COMMAND_NAMES)("%s", (command) => {
 
   if (!UNRESTRICTED_COMMANDS.includes(command)) {
     it("refuses another member's ids and writes nothing", async () => {
-      const outsider = await createBorrower(server);
       const versions = await readDocumentVersions(server);
 
       expect(await sendInput(outsider, validInput)).toBe(false);

@@ -1,5 +1,6 @@
 import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
 import { createMember } from "../../support/members";
+import { seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { createTool } from "../../support/tools";
 import { getPortlandTime, runScheduleAt } from "./helpers";
@@ -13,7 +14,7 @@ afterEach(() => server.close());
 describe("a handoff time", () => {
   let loan, input;
   beforeEach(async () => {
-    loan = await createLoan(server, { state: "approved" });
+    loan = await seedLoan(server, { state: "approved" });
     input = { loanId: loan.id, stage: "pickup", date: "2030-06-01", time: "17:30" };
     await server.runCommand(loan.borrower, "proposeHandoffTime", input);
   });
@@ -87,13 +88,13 @@ describe("an edit of the tool's parts", () => {
   }
 
   test.each(["requested", "approved"])("reaches a loan that is %s", async (state) => {
-    const loan = await createLoan(server, { state });
+    const loan = await seedLoan(server, { state });
 
     expect((await saveParts(loan, ["Battery"])).toolParts).toEqual(["Battery"]);
   });
 
   test("does not reach a loan whose pickup is recorded", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     await recordHandoff(server, loan, loan.lender, "pickup");
 
     expect((await saveParts(loan, ["Battery"])).toolParts).toEqual([]);
@@ -103,7 +104,7 @@ describe("an edit of the tool's parts", () => {
 describe("an extension", () => {
   let loan;
   beforeEach(async () => {
-    loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
+    loan = await seedLoan(server, { state: "active", endDate: "2030-06-03" });
   });
 
   function requestExtension(endDate) {

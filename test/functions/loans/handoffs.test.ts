@@ -3,6 +3,7 @@ import { isLoanOverdue } from "@domain/loans/deadlines";
 import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { uploadPhoto } from "../../support/photos";
+import { createSeeder, seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { createTool } from "../../support/tools";
 import { getPortlandTime } from "./helpers";
@@ -23,11 +24,15 @@ function readTool(loan) {
 }
 
 describe("a pickup", () => {
-  let loan;
-  beforeEach(async () => {
+  const seedLoanWithParts = createSeeder(async (server) => {
     const lender = await createMember(server);
     const tool = await createTool(server, lender, { parts: ["Battery", "Charger"] });
-    loan = await createLoan(server, { state: "approved", lender, tool });
+    return createLoan(server, { state: "approved", lender, tool });
+  });
+
+  let loan;
+  beforeEach(async () => {
+    loan = await seedLoanWithParts(server);
   });
 
   test("waits for the other party after one party records it", async () => {
@@ -172,7 +177,7 @@ describe("a pickup", () => {
 
 describe("an early pickup", () => {
   test("moves the start date", async () => {
-    const loan = await createLoan(server, { state: "approved", startDate: "2030-06-05" });
+    const loan = await seedLoan(server, { state: "approved", startDate: "2030-06-05" });
 
     await completeHandoff(server, loan, "pickup");
 
@@ -182,7 +187,7 @@ describe("an early pickup", () => {
   });
 
   test("declines the requests for the added days", async () => {
-    const loan = await createLoan(server, { state: "approved", startDate: "2030-06-05" });
+    const loan = await seedLoan(server, { state: "approved", startDate: "2030-06-05" });
     const request = await createLoan(server, { lender: loan.lender, tool: loan.tool });
 
     await completeHandoff(server, loan, "pickup");
@@ -191,7 +196,7 @@ describe("an early pickup", () => {
   });
 
   test("is rejected when the added days are booked", async () => {
-    const loan = await createLoan(server, { state: "approved", startDate: "2030-06-05" });
+    const loan = await seedLoan(server, { state: "approved", startDate: "2030-06-05" });
     await createLoan(server, { state: "approved", lender: loan.lender, tool: loan.tool });
 
     await expect(completeHandoff(server, loan, "pickup")).rejects.toThrow("Not available");
@@ -218,7 +223,7 @@ test("a one-day loan picked up the next day is active and overdue at once", asyn
 describe("a return", () => {
   let loan;
   beforeEach(async () => {
-    loan = await createLoan(server, { state: "active" });
+    loan = await seedLoan(server, { state: "active" });
   });
 
   function readBorrower() {

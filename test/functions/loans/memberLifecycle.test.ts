@@ -7,6 +7,7 @@ import {
 } from "@functions/loans/memberLifecycle";
 
 import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
+import { seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { countNotices } from "./helpers";
 
@@ -26,13 +27,13 @@ describe("findDeletionHold", () => {
   }
 
   test("finds an active loan", async () => {
-    const loan = await createLoan(server, { state: "active" });
+    const loan = await seedLoan(server, { state: "active" });
 
     expect(await findHold(loan.lender)).toMatchObject({ id: loan.id });
   });
 
   test("finds an approved loan only once it has pickup photos", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     expect(await findHold(loan.borrower)).toBeNull();
 
     await recordHandoff(server, loan, loan.lender, "pickup");
@@ -41,7 +42,7 @@ describe("findDeletionHold", () => {
 });
 
 test("a new name reaches loans, reviews and neighbors", async () => {
-  const { id, lender, borrower } = await createLoan(server, { state: "closed" });
+  const { id, lender, borrower } = await seedLoan(server, { state: "closed" });
   await server.db.doc(`users/${lender.uid}`).update({ displayName: "Maya" });
 
   await syncLoanMemberCopies(server, lender.uid);
@@ -58,7 +59,7 @@ describe("a deleted member", () => {
   }
 
   test("has an approved loan cancelled, with a notice to the other party only", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     await markDeleted(loan.borrower);
 
     await removeLoanMemberData(server, loan.borrower.uid);
@@ -69,7 +70,7 @@ describe("a deleted member", () => {
   });
 
   test("leaves other members' neighbor lists", async () => {
-    const { lender, borrower } = await createLoan(server, { state: "returned" });
+    const { lender, borrower } = await seedLoan(server, { state: "returned" });
 
     await removeLoanMemberData(server, borrower.uid);
 
@@ -77,7 +78,7 @@ describe("a deleted member", () => {
   });
 
   test("cannot be handed a tool before the clean-up has run", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     await markDeleted(loan.borrower);
 
     await expect(recordHandoff(server, loan, loan.lender, "pickup")).rejects.toThrow(
@@ -95,7 +96,7 @@ describe("a block", () => {
   }
 
   test("cancels the pair's requests in both directions and no other", async () => {
-    const incoming = await createLoan(server);
+    const incoming = await seedLoan(server);
     const { lender, borrower } = incoming;
     const outgoing = await createLoan(server, {
       state: "approved",
@@ -111,7 +112,7 @@ describe("a block", () => {
   });
 
   test("cancels nothing when its job runs after the unblock", async () => {
-    const { lender, borrower, tool } = await createLoan(server, { state: "declined" });
+    const { lender, borrower, tool } = await seedLoan(server, { state: "declined" });
     await server.runCommand(lender, "blockMember", { memberId: borrower.uid });
     await server.runCommand(lender, "unblockMember", { memberId: borrower.uid });
     const loan = await createLoan(server, { lender, borrower, tool });
@@ -122,7 +123,7 @@ describe("a block", () => {
   });
 
   test("lets an active loan be finished", async () => {
-    const loan = await createLoan(server, { state: "active" });
+    const loan = await seedLoan(server, { state: "active" });
     await blockMember(loan.lender, loan.borrower);
 
     await completeHandoff(server, loan, "return");

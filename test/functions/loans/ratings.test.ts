@@ -1,10 +1,11 @@
 import { createLoan, readLoan } from "../../support/loans";
+import { seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 
 let server, loan;
 beforeEach(async () => {
   server = createTestServer();
-  loan = await createLoan(server, { state: "returned" });
+  loan = await seedLoan(server, { state: "returned" });
 });
 afterEach(() => server.close());
 

@@ -2,6 +2,7 @@ import { LIMITS } from "@domain/limits";
 
 import { createBorrower, createLoan, readLoan } from "../../support/loans";
 import { createMember } from "../../support/members";
+import { createSeeder, seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { createTool } from "../../support/tools";
 import { getPortlandTime, readLoanNotices } from "./helpers";
@@ -13,10 +14,14 @@ beforeEach(() => {
 afterEach(() => server.close());
 
 describe("requestLoan", () => {
+  const seedParties = createSeeder(async (server) => {
+    const [lender, borrower] = await Promise.all([createMember(server), createBorrower(server)]);
+    return { lender, borrower, tool: await createTool(server, lender) };
+  });
+
   let lender, borrower, tool;
   beforeEach(async () => {
-    [lender, borrower] = await Promise.all([createMember(server), createBorrower(server)]);
-    tool = await createTool(server, lender);
+    ({ lender, borrower, tool } = await seedParties(server));
   });
 
   function requestDates(startDate, endDate, member = borrower) {
@@ -136,7 +141,7 @@ describe("requestLoan", () => {
 
 describe("approveLoan", () => {
   test("books the dates on the tool without naming the borrower", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
 
     const { bookings } = await server.readDocument(`tools/${loan.tool.id}`);
     expect(bookings).toMatchObject([{ startDate: "2030-06-01", endDate: "2030-06-03" }]);
@@ -144,7 +149,7 @@ describe("approveLoan", () => {
   });
 
   test("notifies the borrower", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
 
     expect(await readLoanNotices(server, loan.borrower, loan)).toMatchObject([
       { category: "loans", title: `${loan.lender.displayName} approved the request` },
@@ -152,7 +157,7 @@ describe("approveLoan", () => {
   });
 
   test("declines only the requests that it overlaps", async () => {
-    const { id, lender, tool } = await createLoan(server);
+    const { id, lender, tool } = await seedLoan(server);
     const overlapping = await createLoan(server, { lender, tool, startDate: "2030-06-03" });
     const later = await createLoan(server, { lender, tool, startDate: "2030-06-04" });
 
@@ -163,7 +168,7 @@ describe("approveLoan", () => {
   });
 
   test("rejects the borrower", async () => {
-    const { id, borrower } = await createLoan(server);
+    const { id, borrower } = await seedLoan(server);
 
     await expect(server.runCommand(borrower, "approveLoan", { loanId: id })).rejects.toMatchObject({
       code: "permission-denied",
@@ -171,7 +176,7 @@ describe("approveLoan", () => {
   });
 
   test("reports the loan as missing to a stranger", async () => {
-    const [{ id }, stranger] = await Promise.all([createLoan(server), createMember(server)]);
+    const [{ id }, stranger] = await Promise.all([seedLoan(server), createMember(server)]);
 
     await expect(server.runCommand(stranger, "approveLoan", { loanId: id })).rejects.toMatchObject({
       code: "not-found",
@@ -179,7 +184,7 @@ describe("approveLoan", () => {
   });
 
   test("approves one of twenty overlapping requests that are approved at once", async () => {
-    const { id, lender, tool } = await createLoan(server);
+    const { id, lender, tool } = await seedLoan(server);
     const loanIds = [id];
     while (loanIds.length < 20) loanIds.push((await createLoan(server, { lender, tool })).id);
 
@@ -199,7 +204,7 @@ describe("approveLoan", () => {
 
 describe("declineLoan", () => {
   test("passes the reason on to the borrower", async () => {
-    const loan = await createLoan(server);
+    const loan = await seedLoan(server);
 
     await server.runCommand(loan.lender, "declineLoan", { loanId: loan.id, reason: "I need it." });
 
@@ -210,7 +215,7 @@ describe("declineLoan", () => {
 
 describe("cancelLoan", () => {
   test("frees the dates of an approved loan", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
 
     await server.runCommand(loan.borrower, "cancelLoan", { loanId: loan.id });
 

@@ -1,6 +1,7 @@
 import { addHours } from "date-fns/addHours";
 
 import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
+import { createSeeder, seedLoan } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { countNotices, getPortlandTime, runScheduleAt } from "./helpers";
 
@@ -21,7 +22,7 @@ describe("the pickup deadline", () => {
   const startTime = getPortlandTime("2030-06-01", 0);
 
   test("allows a pickup at 47 hours", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     server.setNow(addHours(startTime, 47));
 
     await completeHandoff(server, loan, "pickup");
@@ -30,7 +31,7 @@ describe("the pickup deadline", () => {
   });
 
   test("rejects a pickup at 49 hours although the schedule never ran", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     server.setNow(addHours(startTime, 49));
 
     await expect(completeHandoff(server, loan, "pickup")).rejects.toThrow(
@@ -39,7 +40,7 @@ describe("the pickup deadline", () => {
   });
 
   test("frees the dates although the schedule never ran", async () => {
-    const { lender, tool } = await createLoan(server, { state: "approved" });
+    const { lender, tool } = await seedLoan(server, { state: "approved" });
     server.setNow(addHours(startTime, 49));
 
     const nextLoan = await createLoan(server, { state: "approved", lender, tool });
@@ -48,7 +49,7 @@ describe("the pickup deadline", () => {
   });
 
   test("cancels an approved loan once, however often the schedule runs", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
 
     await runScheduleAt(server, addHours(startTime, 48));
     await server.runScheduledTasks();
@@ -60,7 +61,7 @@ describe("the pickup deadline", () => {
   });
 
   test("cancels an unanswered request", async () => {
-    const loan = await createLoan(server);
+    const loan = await seedLoan(server);
 
     await runScheduleAt(server, addHours(startTime, 48));
 
@@ -68,7 +69,7 @@ describe("the pickup deadline", () => {
   });
 
   test("is suspended by pickup photos", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     await recordHandoff(server, loan, loan.lender, "pickup");
 
     await runScheduleAt(server, addHours(startTime, 100));
@@ -77,7 +78,7 @@ describe("the pickup deadline", () => {
   });
 
   test("is applied to other loans when one loan fails", async () => {
-    const loan = await createLoan(server);
+    const loan = await seedLoan(server);
     await server.db.doc("loans/damaged").set({ nextCheckAt: new Date(0) });
 
     await expect(runScheduleAt(server, addHours(startTime, 48))).rejects.toThrow("loans/damaged");
@@ -91,7 +92,7 @@ describe("a returned loan", () => {
     [14 * 24 - 1, "returned"],
     [14 * 24, "closed"],
   ])("after %i hours is %s", async (hourCount, expectedState) => {
-    const loan = await createLoan(server, { state: "returned" });
+    const loan = await seedLoan(server, { state: "returned" });
 
     await runScheduleAt(server, addHours(server.getNow(), hourCount));
 
@@ -99,7 +100,7 @@ describe("a returned loan", () => {
   });
 
   test("leaves the schedule once closed", async () => {
-    const loan = await createLoan(server, { state: "closed" });
+    const loan = await seedLoan(server, { state: "closed" });
 
     expect((await server.readDocument(`loans/${loan.id}`)).nextCheckAt).toBeNull();
   });
@@ -108,7 +109,7 @@ describe("a returned loan", () => {
 describe("overdue reminders", () => {
   let loan;
   beforeEach(async () => {
-    loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
+    loan = await seedLoan(server, { state: "active", endDate: "2030-06-03" });
   });
 
   test("wait for the local morning", async () => {
@@ -145,7 +146,7 @@ describe("overdue reminders", () => {
 
 describe("both parties are reminded", () => {
   test("on the morning of the start date", async () => {
-    const loan = await createLoan(server, { state: "approved", startDate: "2030-06-05" });
+    const loan = await seedLoan(server, { state: "approved", startDate: "2030-06-05" });
 
     await runScheduleAt(server, getPortlandTime("2030-06-05", 8));
 
@@ -153,7 +154,7 @@ describe("both parties are reminded", () => {
   });
 
   test("an hour before an agreed pickup time", async () => {
-    const loan = await createLoan(server, { state: "approved" });
+    const loan = await seedLoan(server, { state: "approved" });
     const input = { loanId: loan.id, stage: "pickup", date: "2030-06-01", time: "17:00" };
     await server.runCommand(loan.borrower, "proposeHandoffTime", input);
     await server.runCommand(loan.lender, "acceptHandoffTime", input);
@@ -164,7 +165,7 @@ describe("both parties are reminded", () => {
   });
 
   test("on the day before the end date", async () => {
-    const loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
+    const loan = await seedLoan(server, { state: "active", endDate: "2030-06-03" });
 
     await runScheduleAt(server, getPortlandTime("2030-06-02", 8));
 
@@ -173,7 +174,7 @@ describe("both parties are reminded", () => {
 });
 
 test("a missing confirmation is asked for after 24 and 48 hours only", async () => {
-  const loan = await createLoan(server, { state: "approved" });
+  const loan = await seedLoan(server, { state: "approved" });
   await recordHandoff(server, loan, loan.lender, "pickup");
   const recordedAt = server.getNow();
 
@@ -188,16 +189,16 @@ test("a missing confirmation is asked for after 24 and 48 hours only", async () 
 
 describe("the next borrower of a late tool", () => {
   const WARNING_TITLE = "The tool is not back from an earlier loan";
+  const seedLoans = createSeeder(async (server) => {
+    const loan = await seedLoan(server, { state: "active", endDate: "2030-06-03" });
+    const { lender, tool } = loan;
+    const startDate = "2030-06-05";
+    return [loan, await createLoan(server, { state: "approved", lender, tool, startDate })];
+  });
+
   let loan, nextLoan;
   beforeEach(async () => {
-    loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
-    const { lender, tool } = loan;
-    nextLoan = await createLoan(server, {
-      state: "approved",
-      lender,
-      tool,
-      startDate: "2030-06-05",
-    });
+    [loan, nextLoan] = await seedLoans(server);
   });
 
   test("is warned as soon as it is late, and once", async () => {

@@ -1,7 +1,8 @@
-import { findDeletionHold } from "@functions/loans/memberLifecycle";
 import { runTransaction } from "@functions/core/transaction";
+import { findDeletionHold } from "@functions/loans/memberLifecycle";
 
 import { completeHandoff, createLoan, readLoan, recordHandoff } from "../../support/loans";
+import { createSeeder } from "../../support/seeders";
 import { createTestServer } from "../../support/server";
 import { countNotices, getPortlandTime, readLoanNotices, runScheduleAt } from "./helpers";
 
@@ -31,13 +32,17 @@ test.each([
 });
 
 describe("when a lender ends a loan that is 14 days overdue", () => {
+  const seedLoans = createSeeder(async (server) => {
+    const loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
+    const { lender, tool } = loan;
+    return [loan, await createLoan(server, { lender, tool, startDate: "2030-07-01" })];
+  });
+
   let loan, laterLoan;
   beforeEach(async () => {
-    loan = await createLoan(server, { state: "active", endDate: "2030-06-03" });
-    const { lender, tool } = loan;
-    laterLoan = await createLoan(server, { lender, tool, startDate: "2030-07-01" });
+    [loan, laterLoan] = await seedLoans(server);
     server.setNow(getPortlandTime("2030-06-17"));
-    await closeUnresolved(loan, lender);
+    await closeUnresolved(loan, loan.lender);
   });
 
   test("the tool is paused and its dates are free", async () => {
