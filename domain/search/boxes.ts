@@ -71,7 +71,8 @@ export function subtractBox(outer: Box, inner: Box): Box[] {
 /** Cuts `box` into a grid of up to nine roughly square cells. */
 export function splitBox(box: Box): Box[] {
   const splitRange = (start: number, end: number) => {
-    const cellCount = Math.ceil(((end - start) / getLongestSideDegrees(box)) * SPLIT_FACTOR);
+    const sideShare = (end - start) / getLongestSideDegrees(box);
+    const cellCount = Math.max(Math.ceil(sideShare * SPLIT_FACTOR), 1);
     const getEdge = (index: number) =>
       index === cellCount ? end : start + ((end - start) * index) / cellCount;
     return range(cellCount).map((index) => [getEdge(index), getEdge(index + 1)] as const);

@@ -1,9 +1,11 @@
 import { range } from "es-toolkit";
 import fc from "fast-check";
 
-import { FINDER_MAX_COUNT, PILE_PAGE_SIZE } from "@/services/nearby/nearestToolFinder";
 import { createBrowseFinder, createSearchFinder } from "@/services/nearby/finders";
+import { BROWSE_FIRST_PAGE_MIN_SIZE, BROWSE_PAGE_SIZE } from "@/services/nearby/nearbyQueries";
+import { FINDER_MAX_COUNT } from "@/services/nearby/nearestToolFinder";
 import { getDestinationPoint } from "@domain/common/geo";
+import { LIMITS } from "@domain/limits";
 import { matchesSearch } from "@domain/search/query";
 
 import { findByBruteForce, getToolIds } from "../../bench/nearby/baselines";
@@ -12,6 +14,8 @@ import { CITY_CENTER, createRandom, createTool, samplePoint } from "../../bench/
 
 const NAMES = ["Cordless Drill", "Corded Drill", "DeWalt Cordless Drill", "Orbital Sander"];
 const OWNER_IDS = ["ana", "ben", "cal"];
+/** The 120 documents of Home's first view, less 56 for the session and 8 for thumbnails. */
+const FIRST_PAGE_MAX_DOCUMENTS = 56;
 
 const centerArbitrary = fc.constantFrom(
   CITY_CENTER,
@@ -25,7 +29,7 @@ const clustersArbitrary = fc.array(
     distanceKm: fc.constantFrom(0, 0.3, 2, 4.9, 6, 40, 3000, 15_000),
     bearing: fc.integer({ min: 0, max: 23 }).map((step) => step * 15),
     deviationKm: fc.constantFrom(0, 0.005, 0.5, 5),
-    toolCount: fc.constantFrom(1, 15, 119, 120, 121, 300),
+    toolCount: fc.constantFrom(1, 15, 40, 119, 120, 121, 300),
   }),
   { maxLength: 5 },
 );
@@ -54,6 +58,10 @@ function createFinder(database, request = {}) {
   return createBrowseFinder(database.createSource, { ...defaults, ...request });
 }
 
+function findFirstPage(finder) {
+  return finder.findNearest(BROWSE_PAGE_SIZE, BROWSE_FIRST_PAGE_MIN_SIZE);
+}
+
 async function searchTools(database, request) {
   const finder = await createSearchFinder(database.createSource, request);
   return finder.findNearest(50);
@@ -71,6 +79,9 @@ test("every page of Browse equals brute force", async () => {
         const finder = createFinder(database, { center, radiusKm, blockedIds });
         const visibleTools = database.tools.filter((tool) => !blockedIds.includes(tool.ownerId));
         const expectedIds = getToolIds(findByBruteForce(visibleTools, center, radiusKm, Infinity));
+        const firstIds = getToolIds((await findFirstPage(finder)).tools);
+        const firstCount = Math.max(firstIds.length, BROWSE_FIRST_PAGE_MIN_SIZE);
+        expect(firstIds).toEqual(expectedIds.slice(0, firstCount));
         for (const count of [30, 60, 150, 400]) {
           const { tools, hasMore } = await finder.findNearest(count);
           expect(getToolIds(tools)).toEqual(expectedIds.slice(0, count));
@@ -111,7 +122,31 @@ test("Search equals brute force", async () => {
 test("only one page of a pile of 20,000 tools on one point is downloaded", async () => {
   const database = createDatabase(CITY_CENTER, [{ distanceKm: 1, bearing: 40, toolCount: 20_000 }]);
   await createFinder(database).findNearest(30);
-  expect(database.usage.documentCount).toBe(PILE_PAGE_SIZE);
+  expect(database.usage.documentCount).toBe(30);
+});
+
+test("the first page stays within its read budget, however many tools the member has", async () => {
+  const ownToolsArbitrary = fc.record({
+    distanceKm: fc.constantFrom(0.2, 0.3, 0.4),
+    bearing: fc.nat(359),
+    toolCount: fc.nat(LIMITS.toolMaxCount),
+  });
+  await fc.assert(
+    fc.asyncProperty(ownToolsArbitrary, fc.nat(150), async (ownTools, toolCount) => {
+      const database = createDatabase(CITY_CENTER, [{ deviationKm: 1, toolCount }, ownTools]);
+      await findFirstPage(createFinder(database));
+      expect(database.usage.documentCount).toBeLessThanOrEqual(FIRST_PAGE_MAX_DOCUMENTS);
+    }),
+  );
+});
+
+test("a blocked owner's pile is passed in growing pages", async () => {
+  const database = createDatabase(CITY_CENTER, [
+    { deviationKm: 0.05, toolCount: 29, fields: { ownerId: "ben" } },
+    { distanceKm: 1, toolCount: LIMITS.toolMaxCount, fields: { ownerId: "ana" } },
+  ]);
+  await createFinder(database, { blockedIds: ["ana"] }).findNearest(30);
+  expect(database.usage.roundTripCount).toBeLessThan(30);
 });
 
 test("asking again for the same count reads nothing", async () => {

@@ -19,19 +19,26 @@ const COUNT_BATCH_SIZE = 1000;
 const MAX_PROBE_COUNT = 5;
 const BOX_TO_CIRCLE_AREA = 4 / Math.PI;
 const SPARE_COUNT = 4;
+const MAX_TO_MIN_COUNT = 1.32;
 /** Guarantees progress, whatever the counts are. */
 const MIN_GROWTH_FACTOR = 1.1;
 /** The growth of a radius whose count gives no density to extrapolate from. */
 const JUMP_FACTOR = 8;
 
+/** The numbers of tools in a box that is worth reading for the nearest `circleCount`. */
+export function getBoxCountRange(circleCount: number, previousCount = 0) {
+  const minCount = Math.max(circleCount * BOX_TO_CIRCLE_AREA, previousCount) + SPARE_COUNT;
+  return { minCount, maxCount: Math.ceil(minCount * MAX_TO_MIN_COUNT) };
+}
+
 /**
  * Uses counts to find a radius whose circle probably holds a little over `circleCount` tools.
+ * Where a pile makes the count jump, it returns the extents on both sides, the inner one first.
  * The choice affects only the cost of a search, never its result.
  */
-export async function chooseExtent(request: ExtentRequest): Promise<Extent> {
+export async function chooseExtents(request: ExtentRequest): Promise<Extent[]> {
   const { circleCount, previous, initialRadiusKm, maxRadiusKm, measureExtent } = request;
-  const minCount = Math.max(circleCount * BOX_TO_CIRCLE_AREA, previous?.count ?? 0) + SPARE_COUNT;
-  const maxCount = Math.ceil(minCount * 1.25 + 25);
+  const { minCount, maxCount } = getBoxCountRange(circleCount, previous?.count);
   const targetCount = (minCount + maxCount) / 2;
   const minRadiusKm = (previous?.radiusKm ?? 0) * MIN_GROWTH_FACTOR;
 
@@ -58,6 +65,7 @@ export async function chooseExtent(request: ExtentRequest): Promise<Extent> {
     const radiusKm = isInBracket ? guessKm : Math.sqrt(lower.radiusKm * upper.radiusKm);
     probe = await probeRadius(radiusKm, upper.radiusKm);
   }
-  const isLowerEnough = lower !== previous && lower.count >= circleCount;
-  return upper.count > maxCount && isLowerEnough ? lower : upper;
+  if (upper.count <= maxCount || lower === previous || lower.count < circleCount / 2)
+    return [upper];
+  return lower.count >= circleCount ? [lower] : [lower, upper];
 }

@@ -59,7 +59,7 @@ export async function createSearchFinder(
 ): Promise<NearestToolFinder> {
   const worldBox = getBoundingBox(center, WORLD_RADIUS_KM);
   const searchKeys = await chooseSearchKeys(text, (key) =>
-    createSource({ searchKeys: [key], zip }).count(worldBox, LIMITS.toolQueryMaxCount),
+    createSource({ searchKeys: [key], zip }).count({ box: worldBox }, LIMITS.toolQueryMaxCount),
   );
   return new NearestToolFinder(createSource({ searchKeys, zip }), {
     center,

@@ -19,7 +19,8 @@ import { LIMITS } from "@domain/limits";
 import { toolSchema } from "@domain/tools/tool";
 
 import { parseSnapshot } from "../core/dataQuery";
-import type { Region, ToolFilters, ToolSource } from "./toolSource";
+import type { Region } from "./regions";
+import type { ToolFilters, ToolSource } from "./toolSource";
 
 export interface SourceSubscription {
   isClosed: boolean;
@@ -62,9 +63,9 @@ export function createFirestoreToolSource(
   const { unsubscribes, onChange, onError } = subscription;
   const assertOpen = () => invariant(!subscription.isClosed, "The subscription is closed.");
   return {
-    async count(box, maxCount) {
+    async count(region, maxCount) {
       assertOpen();
-      const snapshot = await getCountFromServer(createToolQuery(db, filters, { box }, maxCount));
+      const snapshot = await getCountFromServer(createToolQuery(db, filters, region, maxCount));
       return snapshot.data().count;
     },
     read: (region, maxCount, onTools) =>

@@ -28,6 +28,8 @@ interface NearbyPages {
 
 export const BROWSE_KEY_PREFIX = "browse/";
 export const BROWSE_PAGE_SIZE = 30;
+/** More cards than a screen shows, so that a short first page loads no second one by itself. */
+export const BROWSE_FIRST_PAGE_MIN_SIZE = 8;
 
 export const cachedPageSchema = z.object({
   tools: z.array(toolSchema.extend({ distanceKm: z.number() })),
@@ -40,6 +42,7 @@ function subscribeToNearest(
   observer: DataObserver<NearbyPages>,
   pageSize: number,
   createFinder: (createSource: ToolSourceFactory) => NearestToolFinder | Promise<NearestToolFinder>,
+  firstPageMinSize = pageSize,
 ): Unsubscribe {
   const subscription: SourceSubscription = {
     isClosed: false,
@@ -51,6 +54,7 @@ function subscribeToNearest(
     createFirestoreToolSource(db, filters, subscription),
   );
   let count = pageSize;
+  let isFirstResult = true;
   let lastUpdate = Promise.resolve();
   let isUpdateQueued = false;
 
@@ -68,8 +72,11 @@ function subscribeToNearest(
   async function runUpdate() {
     const finder = await pendingFinder;
     isUpdateQueued = false;
-    const { tools, hasMore } = await finder.findNearest(count);
+    const minCount = isFirstResult ? firstPageMinSize : count;
+    const { tools, hasMore } = await finder.findNearest(count, minCount);
     if (subscription.isClosed || isUpdateQueued) return;
+    isFirstResult = false;
+    if (hasMore) count = Math.max(tools.length, minCount);
     const loadMore = () => {
       count = Math.max(count, tools.length + pageSize);
       enqueueUpdate();
@@ -94,14 +101,18 @@ export function createBrowseQuery(request: BrowseRequest): DataQuery<NearbyPages
       BROWSE_KEY_PREFIX + [center.lat, center.lng, radiusKm, category, blockedIds.length].join("/"),
     cache: {
       schema: cachedPageSchema,
-      trim: ({ tools }) => ({
+      trim: ({ tools, hasMore }) => ({
         tools: tools.slice(0, BROWSE_PAGE_SIZE),
-        hasMore: tools.length >= BROWSE_PAGE_SIZE,
+        hasMore: hasMore || tools.length > BROWSE_PAGE_SIZE,
       }),
     },
     subscribe: (db, observer) =>
-      subscribeToNearest(db, observer, BROWSE_PAGE_SIZE, (createSource) =>
-        createBrowseFinder(createSource, request),
+      subscribeToNearest(
+        db,
+        observer,
+        BROWSE_PAGE_SIZE,
+        (createSource) => createBrowseFinder(createSource, request),
+        BROWSE_FIRST_PAGE_MIN_SIZE,
       ),
   };
 }

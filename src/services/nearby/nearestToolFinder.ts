@@ -1,19 +1,13 @@
-import { partition, sortBy, sumBy, uniqBy } from "es-toolkit";
+import { clamp, sortBy, sumBy, takeWhile, uniqBy } from "es-toolkit";
 
 import type { GeoPoint } from "@domain/common/geo";
+import { getBoundingBox, getMinDistanceKm, subtractBox } from "@domain/search/boxes";
 import { type NearbyTool, sortNearestFirst } from "@domain/search/nearestFirst";
-import { getPickupPoint, type Tool } from "@domain/tools/tool";
+import type { Tool } from "@domain/tools/tool";
 
-import {
-  getBoundingBox,
-  getLongestSideDegrees,
-  getMinDistanceKm,
-  getPointBox,
-  splitBox,
-  subtractBox,
-} from "@domain/search/boxes";
-import { chooseExtent, type Extent } from "./chooseExtent";
-import type { Region, ToolSource } from "./toolSource";
+import { chooseExtents, type Extent, getBoxCountRange } from "./chooseExtent";
+import { canSplitRegion, getRegionsAfter, isPileRegion, type Region, splitRegion } from "./regions";
+import type { ToolSource } from "./toolSource";
 
 interface NearestToolsRequest {
   center: GeoPoint;
@@ -40,14 +34,22 @@ interface UnreadRegion {
   estimatedCount?: number;
 }
 
+/** The numbers of tools that one round trip may download. */
+interface ReadLimits {
+  /** From all regions together. A region that holds more is crowded. */
+  totalCount: number;
+  /** From a crowded region. */
+  pageCount: number;
+  /** From the pile at `distanceKm`. */
+  getPileCount: (distanceKm: number) => number;
+}
+
 /** The most tools that one query returns. */
 export const REGION_MAX_COUNT = 120;
-/** The page size in a crowded region that is too small to split. One page fills a Search. */
-export const PILE_PAGE_SIZE = 50;
 /** A finder starts no query once it holds this many tools. */
 export const FINDER_MAX_COUNT = 3000;
-/** About 300 m. A crowded region this small is read with cursors, as a point cannot be split. */
-const MIN_SPLIT_DEGREES = 0.003;
+/** A page of a crowded region, as a share of the number of tools to find. */
+const PAGE_SHARE = 1 / 3;
 
 /**
  * An incremental best-first search. It covers a growing box around the center with regions and
@@ -64,24 +66,35 @@ export class NearestToolFinder {
     private readonly request: NearestToolsRequest,
   ) {}
 
-  /** The nearest `count` tools. Reuses earlier reads; calls must not overlap. */
-  async findNearest(count: number): Promise<NearestTools> {
+  /**
+   * The nearest `count` tools, or at least `minCount` of them where the rest would exceed the read
+   * budget, which is the largest box for `count`. Reuses earlier reads; calls must not overlap.
+   */
+  async findNearest(count: number, minCount = count): Promise<NearestTools> {
     for (;;) {
-      const candidates = this.getCandidates();
+      const candidates = this.getCandidates().slice(0, count);
       const last = candidates[count - 1];
       const boundKm = last?.distanceKm ?? this.request.radiusKm;
-      const blockingRegions = this.getRegionsBefore(boundKm, last?.id);
-      const coveredKm = this.extent?.radiusKm ?? -1;
-      if (blockingRegions.length === 0 && coveredKm >= boundKm) {
-        return { tools: candidates.slice(0, count), hasMore: last !== undefined };
+      if (this.isReadUpTo(boundKm, last?.id)) {
+        return { tools: candidates, hasMore: last !== undefined };
       }
-      if (this.getReadCount() >= FINDER_MAX_COUNT) {
-        const exactKm = Math.min(coveredKm, blockingRegions[0]?.minDistanceKm ?? coveredKm);
-        const tools = candidates.filter(({ distanceKm }) => distanceKm < exactKm);
+
+      const tools = takeWhile(candidates, ({ distanceKm, id }) => this.isReadUpTo(distanceKm, id));
+      const limits = this.getReadLimits(count, candidates);
+      const isBudgetSpent = limits.totalCount === limits.pageCount;
+      if ((isBudgetSpent && tools.length >= minCount) || this.getReadCount() >= FINDER_MAX_COUNT) {
         return { tools, hasMore: true };
       }
-      if (blockingRegions.length > 0) await this.visitRegions(blockingRegions);
-      else this.growTo(await (last ? this.measureBound(boundKm) : this.estimateExtent(count)));
+
+      const blockingRegions = this.getRegionsBefore(boundKm, last?.id);
+      if (blockingRegions.length > 0) {
+        await this.visitRegions(blockingRegions, limits);
+      } else {
+        const extents = last
+          ? [await this.measureBound(boundKm)]
+          : await this.estimateExtents(count);
+        for (const extent of extents) this.growExtent(extent, limits);
+      }
     }
   }
 
@@ -96,6 +109,26 @@ export class NearestToolFinder {
   private getCandidates(): NearbyTool[] {
     const tools = uniqBy(this.getAcceptedTools(), (tool) => tool.id);
     return sortNearestFirst(tools, this.request.center, this.request.radiusKm);
+  }
+
+  private getReadLimits(count: number, candidates: NearbyTool[]): ReadLimits {
+    const acceptedCount = this.getAcceptedTools().length;
+    const rejectedCount = this.getReadCount() - acceptedCount;
+    // Pages double for as long as they hold only rejected tools, such as a blocked owner's.
+    const getLimit = (toolCount: number) =>
+      clamp(toolCount + rejectedCount, 1, REGION_MAX_COUNT - 1);
+    const pageCount = Math.ceil(count * PAGE_SHARE);
+    return {
+      totalCount: getLimit(Math.max(getBoxCountRange(count).maxCount - acceptedCount, pageCount)),
+      pageCount: getLimit(pageCount),
+      getPileCount: (distanceKm) =>
+        getLimit(count - candidates.filter((tool) => tool.distanceKm <= distanceKm).length),
+    };
+  }
+
+  private isReadUpTo(distanceKm: number, toolId: string | undefined): boolean {
+    const isCovered = this.extent !== undefined && this.extent.radiusKm >= distanceKm;
+    return isCovered && this.getRegionsBefore(distanceKm, toolId).length === 0;
   }
 
   /** The unread regions that could hold a tool ordered before `toolId` at `distanceKm`. */
@@ -118,16 +151,16 @@ export class NearestToolFinder {
 
   private async measureExtent(radiusKm: number, maxCount: number): Promise<Extent> {
     const box = getBoundingBox(this.request.center, radiusKm);
-    return { radiusKm, count: await this.source.count(box, maxCount) };
+    return { radiusKm, count: await this.source.count({ box }, maxCount) };
   }
 
   private measureBound(boundKm: number): Promise<Extent> {
     return this.measureExtent(boundKm, (this.extent?.count ?? 0) + REGION_MAX_COUNT);
   }
 
-  private estimateExtent(count: number): Promise<Extent> {
+  private estimateExtents(count: number): Promise<Extent[]> {
     const acceptedShare = (this.getAcceptedTools().length + 1) / (this.getReadCount() + 1);
-    return chooseExtent({
+    return chooseExtents({
       // The cap keeps one blocked owner's tools from causing a much wider read.
       circleCount: Math.min(count / acceptedShare, count + this.getReadCount()),
       previous: this.extent,
@@ -137,68 +170,64 @@ export class NearestToolFinder {
     });
   }
 
-  private growTo(extent: Extent): void {
+  private growExtent(extent: Extent, { totalCount }: ReadLimits): void {
     const { center } = this.request;
     const outerBox = getBoundingBox(center, extent.radiusKm);
     const boxes = this.extent
       ? subtractBox(outerBox, getBoundingBox(center, this.extent.radiusKm))
       : [outerBox];
     const addedCount = Math.max(extent.count - (this.extent?.count ?? 0), 1);
-    const estimatedCount = addedCount < REGION_MAX_COUNT ? addedCount / boxes.length : undefined;
+    const needsCounts = extent.count - this.getReadCount() > totalCount && boxes.length > 1;
+    const estimatedCount = needsCounts ? undefined : addedCount / boxes.length;
     for (const box of boxes) this.addRegion({ box }, estimatedCount);
     this.extent = extent;
   }
 
-  /** Makes one round trip for `regions`, which are sorted nearest first. */
-  private async visitRegions(regions: UnreadRegion[]): Promise<void> {
-    const [uncounted, counted] = partition(
-      regions,
-      (unread) => unread.estimatedCount === undefined,
-    );
-    if (uncounted.length > 0) {
-      await Promise.all(uncounted.map((unread) => this.countRegion(unread)));
+  /** Makes at most one round trip for `regions`, which are sorted nearest first. */
+  private async visitRegions(regions: UnreadRegion[], limits: ReadLimits): Promise<void> {
+    const uncountedRegions = regions.filter(({ estimatedCount }) => estimatedCount === undefined);
+    if (uncountedRegions.length > 0) {
+      await Promise.all(uncountedRegions.map((unread) => this.countRegion(unread)));
       return;
     }
-    const batch: UnreadRegion[] = [];
-    let batchToolCount = 0;
-    for (const unread of counted) {
-      batchToolCount += unread.estimatedCount ?? 0;
-      if (batch.length > 0 && batchToolCount >= REGION_MAX_COUNT) break;
-      batch.push(unread);
+    const reads: Promise<void>[] = [];
+    let toolCount = 0;
+    for (const unread of regions) {
+      const { region, minDistanceKm, estimatedCount = 0 } = unread;
+      const isCrowded = estimatedCount > limits.totalCount;
+      if (isCrowded && canSplitRegion(region)) {
+        if (reads.length > 0) break;
+        this.unreadRegions.delete(unread);
+        for (const cell of splitRegion(region)) this.addRegion(cell);
+        return;
+      }
+      const pageCount = isPileRegion(region)
+        ? limits.getPileCount(minDistanceKm)
+        : limits.pageCount;
+      toolCount += isCrowded ? pageCount : estimatedCount;
+      if (reads.length > 0 && toolCount > limits.totalCount) break;
+      this.unreadRegions.delete(unread);
+      const maxCount = isCrowded ? Math.min(pageCount, limits.totalCount) : REGION_MAX_COUNT;
+      reads.push(this.readRegion(region, maxCount));
     }
-    await Promise.all(batch.map((unread) => this.splitOrReadRegion(unread)));
+    await Promise.all(reads);
   }
 
   private async countRegion(unread: UnreadRegion): Promise<void> {
-    unread.estimatedCount = await this.source.count(unread.region.box, REGION_MAX_COUNT);
+    unread.estimatedCount = await this.source.count(unread.region, REGION_MAX_COUNT);
     if (unread.estimatedCount === 0 && !this.request.watchesEmptyRegions) {
       this.unreadRegions.delete(unread);
     }
   }
 
-  private async splitOrReadRegion(unread: UnreadRegion): Promise<void> {
-    const { region, estimatedCount } = unread;
-    const isCrowded = estimatedCount === REGION_MAX_COUNT;
-    if (isCrowded && getLongestSideDegrees(region.box) > MIN_SPLIT_DEGREES) {
-      for (const box of splitBox(region.box)) this.addRegion({ ...region, box });
-    } else {
-      const maxCount = isCrowded ? PILE_PAGE_SIZE : REGION_MAX_COUNT;
-      await this.source.read(region, maxCount, (tools) => this.storeTools(region, tools, maxCount));
-    }
-    this.unreadRegions.delete(unread);
-  }
-
-  private storeTools(region: Region, tools: Tool[], maxCount: number): void {
-    const acceptedTools = tools.filter(this.request.isAccepted);
-    this.readRegions.set(region, { readCount: tools.length, acceptedTools });
-    const lastTool = tools[maxCount - 1];
-    if (!lastTool) return;
-    // The rest of the last point is a region of its own, so that a large pile can be skipped.
-    const point = getPickupPoint(lastTool);
-    this.addRegion(
-      { box: getPointBox(point), after: [point.lat, point.lng, lastTool.id] },
-      REGION_MAX_COUNT,
-    );
-    this.addRegion({ box: region.box, after: [point.lat, point.lng] }, REGION_MAX_COUNT);
+  private readRegion(region: Region, maxCount: number): Promise<void> {
+    return this.source.read(region, maxCount, (tools) => {
+      const acceptedTools = tools.filter(this.request.isAccepted);
+      this.readRegions.set(region, { readCount: tools.length, acceptedTools });
+      const lastTool = tools[maxCount - 1];
+      for (const rest of lastTool ? getRegionsAfter(region, lastTool) : []) {
+        this.addRegion(rest, isPileRegion(rest) ? REGION_MAX_COUNT : undefined);
+      }
+    });
   }
 }

@@ -1,17 +1,10 @@
 import type { Tool, ToolCategory } from "@domain/tools/tool";
 
-import type { Box } from "@domain/search/boxes";
-
-/** The tools in `box`, ordered by latitude, longitude and id. */
-export interface Region {
-  box: Box;
-  /** An exclusive cursor. Without an id, it skips every tool on that point. */
-  after?: [lat: number, lng: number] | [lat: number, lng: number, id: string];
-}
+import type { Region } from "./regions";
 
 /** The two queries that a nearest-first search makes, over tools that pass fixed filters. */
 export interface ToolSource {
-  count(box: Box, maxCount: number): Promise<number>;
+  count(region: Region, maxCount: number): Promise<number>;
   /** Passes the first `maxCount` tools of `region` to `onTools`, then again on each change. */
   read(region: Region, maxCount: number, onTools: (tools: Tool[]) => void): Promise<void>;
 }
