@@ -8,6 +8,7 @@ import { isNumeric, splitWords } from "./words";
 /** Each reading is one disjunction of a Firestore query, which allows 100 clauses in all. */
 const READING_MAX_COUNT = 6;
 const KEYED_TERM_MAX_COUNT = 4;
+const ARTICLES = ["a", "an", "the"];
 
 /** Drops each term that is a prefix of another, and sorts the rest longest first. */
 function reduceTerms(terms: string[]): string[] {
@@ -16,11 +17,17 @@ function reduceTerms(terms: string[]): string[] {
     .sort((first, second) => second.length - first.length);
 }
 
+/** The words of `text`, without a leading article, and without "and", which names write as "&". */
+function getSearchWords(text: string): string[] {
+  const words = splitWords(text).filter((word, index) => index === 0 || word !== "and");
+  const [firstWord = "", ...otherWords] = words;
+  return ARTICLES.includes(firstWord) && otherWords.length > 0 ? otherWords : words;
+}
+
 /** The term lists that `text` can mean: its words as typed, or with two adjacent words joined. */
 function getReadings(text: string): string[][] {
   if (!isSearchable(text)) return [];
-  // Names write "and" as "&" or "+" as often as not.
-  const words = splitWords(text).filter((word, index) => index === 0 || word !== "and");
+  const words = getSearchWords(text);
   const joinedReadings = range(words.length - 1).flatMap((index) => {
     const pair = words.slice(index, index + 2);
     if (pair.some(isNumeric)) return [];
@@ -36,10 +43,11 @@ export function isSearchable(text: string): boolean {
 
 /** Whether every word of `text` is a prefix of a token of `toolName`, in any order. */
 export function matchesSearch(text: string, toolName: string): boolean {
-  const tokens = getMatchTokens(toolName);
-  return getReadings(text).some((terms) =>
-    terms.every((term) => tokens.some((token) => token.startsWith(term))),
-  );
+  const readings = getReadings(text);
+  const matchesTokens = (tokens: string[]) =>
+    readings.some((terms) => terms.every((term) => tokens.some((token) => token.startsWith(term))));
+  // Most names match as written, which avoids a scan of the catalog for synonyms.
+  return matchesTokens(splitWords(toolName)) || matchesTokens(getMatchTokens(toolName));
 }
 
 /**

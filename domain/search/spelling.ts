@@ -10,6 +10,7 @@ const TWO_TYPO_WORD_MIN_LENGTH = 7;
 const CATALOG_WORDS = uniq(
   TOOL_CATALOG.flatMap(({ name, aliases }) => [name, ...aliases]).flatMap(splitWords),
 );
+const CATALOG_WORD_FORMS = CATALOG_WORDS.flatMap(getWordForms);
 
 /** Edit distance, in which one swap of adjacent letters counts as a single typo. */
 function countTypos(word: string, candidate: string): number {
@@ -22,7 +23,7 @@ function countTypos(word: string, candidate: string): number {
 }
 
 function correctWord(word: string): string {
-  const isKnown = CATALOG_WORDS.flatMap(getWordForms).some((form) => form.startsWith(word));
+  const isKnown = CATALOG_WORD_FORMS.some((form) => form.startsWith(word));
   if (isKnown || isNumeric(word) || word.length < CORRECTABLE_WORD_MIN_LENGTH) return word;
   const maxTypoCount = word.length >= TWO_TYPO_WORD_MIN_LENGTH ? 2 : 1;
   const candidates = CATALOG_WORDS.filter(

@@ -17,6 +17,8 @@ describe("matchesSearch", () => {
     ["sand", "Orbital Sander"],
     ["dri cord", "Cordless Drill"],
     ["  DRILLS ", "Drill"],
+    ["a drill", "Cordless Drill"],
+    ["The ladder", "Ladder"],
     ["plier", "Pliers"],
     ["wrenches", "Pipe Wrench"],
     ["battery", "Drill with 2 Batteries"],
