@@ -1,9 +1,9 @@
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import type { ConversationSummary } from "@domain/chat/summary";
 
-import { Composer } from "@/components/chat/Composer";
 import { HistoryStatus } from "@/components/chat/HistoryStatus";
 import { Timeline } from "@/components/chat/Timeline";
 import { Banner } from "@/components/ui/Banner";
@@ -12,13 +12,13 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { useBottomInset } from "@/components/ui/useBottomInset";
 import { useContactStatus } from "@/hooks/chat/useConversation";
 import { useMarkConversationRead } from "@/hooks/chat/useMarkConversationRead";
-import { useMessageDraft } from "@/hooks/chat/useMessageDraft";
 import { useTimeline } from "@/hooks/chat/useTimeline";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { useOutboxState } from "@/hooks/useOutbox";
 
 import { UnsentItemStatus } from "../system/UnsentItemStatus";
+import { Composer, type ComposerHandle } from "./Composer";
 import { PushPermissionPrompt } from "./PushPermissionPrompt";
 
 const READ_ONLY_MESSAGES = {
@@ -33,7 +33,7 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
   const bottomInset = useBottomInset();
   const outboxItems = useOutboxState("items");
   const contactStatus = useContactStatus(otherId);
-  const draft = useMessageDraft(conversation.ref);
+  const composerRef = useRef<ComposerHandle>(null);
   const { entries, query } = useTimeline(conversation);
   useMarkConversationRead(conversation, query.isSynced);
 
@@ -45,7 +45,10 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
     const item = outboxItems.find(({ id }) => id === messageId);
     if (item?.kind !== "message") return null;
     return (
-      <UnsentItemStatus item={item} onEdit={canWrite ? () => draft.editMessage(item) : undefined} />
+      <UnsentItemStatus
+        item={item}
+        onEdit={canWrite ? () => composerRef.current?.editMessage(item) : undefined}
+      />
     );
   }
 
@@ -100,13 +103,7 @@ export function ChatBody({ conversation }: { conversation: ConversationSummary }
       <View className="border-t border-border" style={{ paddingBottom: bottomInset }}>
         <View className="px-4 py-2">
           {canWrite ? (
-            <Composer
-              text={draft.text}
-              errorMessage={draft.errorMessage}
-              canSend={draft.canSend}
-              onChangeText={draft.setText}
-              onSend={draft.sendMessage}
-            />
+            <Composer ref={composerRef} conversationRef={conversation.ref} />
           ) : (
             <Banner
               tone="neutral"

@@ -29,7 +29,7 @@ export function NotificationsScreen() {
             reason="Hear about requests and reminders while the app is closed."
             className="pb-2"
           />
-          {noticeCount > 0 && (
+          {notices.data && noticeCount > 0 && (
             <Button
               label="Mark all read"
               icon="checkmark-done"

@@ -9,7 +9,7 @@ import { LoanStatusPill } from "../loans/LoanStatusPill";
 import { Icon } from "../ui/Icon";
 import { IconCircle } from "../ui/IconCircle";
 import { Photo } from "../ui/Photo";
-import { Text } from "../ui/Text";
+import { COMPACT_MAX_FONT_SCALE, Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 interface ChatSubjectBarProps {
@@ -31,22 +31,20 @@ export function ChatSubjectBar({ subject, now, onPress }: ChatSubjectBarProps) {
       ) : (
         <IconCircle icon="megaphone-outline" tone="warning" />
       )}
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
+      <View className="flex-1 gap-0.5">
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {subject.title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {isLoan ? formatDateRange(subject.loan) : "Neighbor SOS"}
-        </Text>
-      </View>
-      <View className="max-w-[45%] flex-row items-center gap-1">
-        {isLoan && (
-          <View className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {isLoan && (
             <LoanStatusPill status={getLoanStatus(applyDeadline(subject.loan, now), now)} />
-          </View>
-        )}
-        <Icon name="chevron-forward" size={18} color="muted" />
+          )}
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {isLoan ? formatDateRange(subject.loan) : "Neighbor SOS"}
+          </Text>
+        </View>
       </View>
+      <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
   );
 }

@@ -8,6 +8,7 @@ import { GUTTER } from "@/constants/theme";
 import { formatDay } from "@/utils/timeLabels";
 
 import { Pill } from "../ui/Pill";
+import { DRAW_DISTANCE } from "../ui/QueryList";
 import { LoanEventCard } from "./LoanEventCard";
 import { MessageBubble } from "./MessageBubble";
 
@@ -80,6 +81,7 @@ export function Timeline({
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onStartReached={onStartReached}
       keyboardShouldPersistTaps="handled"
