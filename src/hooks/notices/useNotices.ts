@@ -1,15 +1,22 @@
-import { useLinkTo } from "@react-navigation/native";
+import { useFocusEffect, useLinkTo } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 
 import type { Notice } from "@domain/notices/notice";
 
 import { useServices } from "@/context/ServicesContext";
 import { useSession } from "@/context/SessionContext";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
-import { createNoticesQuery, markAllNoticesRead, markNoticeRead } from "@/services/notices/notices";
+import {
+  createNoticesQuery,
+  createUnreadNoticesQuery,
+  markAllNoticesRead,
+  markNoticeRead,
+} from "@/services/notices/notices";
 import { NetworkError } from "@/utils/networkError";
 import { showErrorToast } from "@/utils/toast";
+
+import { UNREAD_MAX_COUNT } from "./useUnread";
 
 export function useNotices() {
   const { uid } = useSession();
@@ -34,6 +41,23 @@ export function useMarkNoticeRead({ id, isRead }: Notice): void {
   useEffect(() => {
     if (!isRead) markNoticeRead(firebase.db, uid, id).catch(reportError);
   }, [firebase, reportError, uid, id, isRead]);
+}
+
+/** Marks the recent notices that lead to `link` as read whenever the caller's screen gains focus. */
+export function useMarkLinkedNoticesRead(link: string): void {
+  const { firebase, reportError } = useServices();
+  const { uid, liveQueries } = useSession();
+
+  useFocusEffect(
+    useCallback(() => {
+      const { data: notices = [] } = liveQueries.getState(
+        createUnreadNoticesQuery(uid, UNREAD_MAX_COUNT),
+      );
+      for (const notice of notices) {
+        if (notice.link === link) markNoticeRead(firebase.db, uid, notice.id).catch(reportError);
+      }
+    }, [firebase, reportError, uid, liveQueries, link]),
+  );
 }
 
 export function useMarkAllNoticesRead() {

@@ -8,7 +8,7 @@ import { createLoanChatsQuery, createThreadsQuery } from "@/services/chat/chatQu
 import { createUnreadNoticesQuery } from "@/services/notices/notices";
 
 /** A badge shows "9+" from here on. */
-const UNREAD_MAX_COUNT = 10;
+export const UNREAD_MAX_COUNT = 10;
 
 /** The newest unread notices and conversations. Badges and banners share these subscriptions. */
 export function useUnreadQueries() {
