@@ -53,6 +53,8 @@ test("a typo offers a spelling, which becomes a recent search", async ({ server,
   await createToolsAround(server, [{ name: "Dethatcher", distanceKm: 1 }]);
   const page = await openSearch(server, openApp, "dethacher");
 
+  await expect(getButton(page, "Did you mean “dethatcher”?")).toBeVisible();
+  await expect(getButton(page, "Tell me when one is listed")).toBeHidden();
   await getButton(page, "Did you mean “dethatcher”?").click();
   await expect(getToolButton(page, "Dethatcher")).toBeVisible();
 

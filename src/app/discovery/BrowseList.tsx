@@ -55,7 +55,7 @@ export function BrowseList({ query, category, onPressTool, children }: BrowseLis
       onRefresh={refreshList}
       {...(query.isTruncated && { ListFooterComponent: TRUNCATION_NOTE })}
       ListHeaderComponent={
-        <View className="-mt-3 gap-3 pb-3">
+        <View className="-mt-2 gap-3 pb-3">
           {children}
           {query.hasFailed && isOnline && query.status === "ready" && (
             <Banner

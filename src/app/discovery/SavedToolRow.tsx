@@ -6,7 +6,6 @@ import { ToolStatusPill } from "@/components/tools/ToolStatusPill";
 import { ToolSummary } from "@/components/tools/ToolSummary";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
@@ -32,50 +31,50 @@ export function SavedToolRow({ savedTool: { id: toolId, isWaiting } }: { savedTo
   const isOnLoan = tool?.status === "onLoan";
 
   return (
-    <Card className="mb-3">
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1">
-          {tool ? (
-            <ToolSummary
-              name={tool.name}
-              photoUrl={tool.photoUrls[0]}
-              onPress={() => navigation.navigate("ToolDetail", { toolId })}
-            >
-              <Text variant="caption" color="muted" numberOfLines={1}>
-                {tool.ownerName}
-              </Text>
-              <ToolStatusPill status={tool.status} />
-            </ToolSummary>
-          ) : (
-            <ListRow
-              title={MISSING_TOOL_TITLES[status]}
-              titleColor="muted"
-              leading={<IconCircle icon="bookmark-outline" tone="neutral" />}
-            />
-          )}
-        </View>
-        <IconButton
-          icon="trash-outline"
-          label={`Remove ${tool?.name ?? "tool"} from saved`}
-          color="muted"
+    <Card className="mb-3 pb-2">
+      {tool ? (
+        <ToolSummary
+          name={tool.name}
+          photoUrl={tool.photoUrls[0]}
+          onPress={() => navigation.navigate("ToolDetail", { toolId })}
+        >
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {tool.ownerName}
+          </Text>
+          <ToolStatusPill status={tool.status} />
+        </ToolSummary>
+      ) : (
+        <ListRow
+          title={MISSING_TOOL_TITLES[status]}
+          titleColor="muted"
+          leading={<IconCircle icon="bookmark-outline" tone="neutral" />}
+        />
+      )}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        {isOnLoan && isWaiting && (
+          <Text variant="caption" color="muted" className="shrink grow basis-40">
+            We&apos;ll tell you when it&apos;s back.
+          </Text>
+        )}
+        {isOnLoan && !isWaiting && (
+          <Button
+            label="Tell me when it's back"
+            variant="secondary"
+            size="small"
+            isLoading={addSavedTool.isPending}
+            onPress={() => addSavedTool.mutate({ toolId })}
+            className="shrink grow"
+          />
+        )}
+        <Button
+          label="Remove"
+          accessibilityLabel={`Remove ${tool?.name ?? "tool"} from saved`}
+          variant="text"
+          size="small"
           onPress={() => removeTool(toolId)}
           className="-mr-3"
         />
       </View>
-      {isOnLoan && isWaiting && (
-        <Text variant="caption" color="muted">
-          We&apos;ll tell you when it&apos;s back.
-        </Text>
-      )}
-      {isOnLoan && !isWaiting && (
-        <Button
-          label="Tell me when it's back"
-          variant="secondary"
-          size="small"
-          isLoading={addSavedTool.isPending}
-          onPress={() => addSavedTool.mutate({ toolId })}
-        />
-      )}
     </Card>
   );
 }

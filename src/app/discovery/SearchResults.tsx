@@ -57,7 +57,7 @@ export function SearchResults({ text, zip, onSearch, onClearZip }: SearchResults
           onPress={() => onSearch(spelling)}
         />
       )}
-      {isSynced && !zip && <SaveSearchBanner text={text} tools={tools} />}
+      {isSynced && !zip && spelling === null && <SaveSearchBanner text={text} tools={tools} />}
       {tools.length > 0 && (
         <Text role="status" variant="small" color="muted">
           {hasMore

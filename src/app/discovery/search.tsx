@@ -3,11 +3,13 @@ import { Keyboard, View } from "react-native";
 import { useDebounce } from "use-debounce";
 
 import { normalizeSingleLineText } from "@domain/common/text";
+import { LIMITS } from "@domain/limits";
 import { isSearchable } from "@domain/search/query";
 
 import { SearchField } from "@/components/discovery/SearchBar";
 import { SearchSuggestions } from "@/components/discovery/SearchSuggestions";
 import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useRecentSearches } from "@/hooks/discovery/useRecentSearches";
 
@@ -34,6 +36,7 @@ export function SearchScreen() {
 
   // A submitted or tapped search is complete, so it skips the debounce.
   const searchText = text === recentSearches[0] ? text : debouncedText;
+  const isSearching = isSearchable(text) && isSearchable(searchText);
 
   return (
     <View className="flex-1 bg-background">
@@ -52,6 +55,11 @@ export function SearchScreen() {
             className={`size-12 border ${isFilterShown ? "border-primary-strong bg-primary" : "border-border"}`}
           />
         </View>
+        {!isSearching && (
+          <Text variant="caption" color="muted">
+            Type at least {LIMITS.searchTextMinLength} characters of a tool&apos;s name.
+          </Text>
+        )}
         {isFilterShown && (
           <TextField
             label="Zip code"
@@ -65,7 +73,7 @@ export function SearchScreen() {
           />
         )}
       </View>
-      {isSearchable(text) && isSearchable(searchText) ? (
+      {isSearching ? (
         <SearchResults
           text={searchText}
           zip={zip}

@@ -50,7 +50,7 @@ export function HomeScreen() {
         </BrowseList>
       ) : (
         <>
-          <View className="px-4 pb-2.5 pt-1">{controls}</View>
+          <View className="px-4 pb-2.5 pt-2">{controls}</View>
           <BrowseMap listQuery={query} category={category} onPressTool={openTool} />
         </>
       )}

@@ -1,15 +1,14 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import type { ToolCategory } from "@domain/tools/tool";
 
 import type { Origin } from "@/hooks/discovery/useOrigin";
 
-import { CATEGORY_OPTIONS } from "../tools/categoryOptions";
-import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { CategoryChips } from "./CategoryChips";
 import { ORIGIN_LABELS } from "./originLabels";
 import { SearchButton } from "./SearchBar";
 
@@ -36,19 +35,7 @@ export function BrowseControls(props: BrowseControlsProps) {
   return (
     <View className="gap-2.5">
       <SearchButton onPress={props.onPressSearch} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
-        <View role="radiogroup" aria-label="Category" className="flex-row gap-2 px-4">
-          <Chip label="All" isSelected={!category} onPress={() => onChangeCategory(undefined)} />
-          {CATEGORY_OPTIONS.map(({ value, ...option }) => (
-            <Chip
-              key={value}
-              {...option}
-              isSelected={value === category}
-              onPress={() => onChangeCategory(value)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <CategoryChips category={category} onChange={onChangeCategory} />
       <View className="flex-row flex-wrap items-center justify-between gap-1">
         <Touchable
           aria-label={`Within ${radiusLabel} of ${ORIGIN_LABELS[originKind]}. Change distance`}

@@ -45,7 +45,7 @@ export function SearchField({ value, onChange, onSubmit }: SearchFieldProps) {
   }
 
   return (
-    <View className={`${BAR_CLASSES} flex-1 border-outline`}>
+    <View className={`${BAR_CLASSES} flex-1 border-outline pr-1`}>
       <Icon name="search" size={20} color="muted" />
       <TextInput
         ref={inputRef}
@@ -60,7 +60,7 @@ export function SearchField({ value, onChange, onSubmit }: SearchFieldProps) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus={value === ""}
+        autoFocus
         className="min-h-11 min-w-0 flex-1 py-2 font-body text-[16px] text-foreground outline-none"
       />
       {value !== "" && (

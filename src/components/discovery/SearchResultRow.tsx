@@ -1,5 +1,5 @@
 import { compact } from "es-toolkit";
-import type { ComponentType } from "react";
+import { memo, type ComponentType } from "react";
 import { View } from "react-native";
 
 import { formatDistance, type DistanceUnit } from "@domain/common/geo";
@@ -10,6 +10,7 @@ import { getPickupPoint } from "@domain/tools/tool";
 import type { MapViewProps } from "@/types/adapters";
 import { formatRatingSummary } from "@/utils/rating";
 
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { Photo } from "../ui/Photo";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -24,8 +25,26 @@ interface SearchResultRowProps {
   onPress: () => void;
 }
 
-export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: SearchResultRowProps) {
+/** Memoized, since each keystroke in the search field renders the rows again. */
+const MiniMap = memo(function MiniMap({
+  MapView,
+  tool,
+  distanceUnit,
+}: Omit<SearchResultRowProps, "onPress">) {
+  const { id, name, category } = tool;
   const point = getPickupPoint(tool);
+  return (
+    <MapView
+      isStatic
+      accessibilityLabel={`Pickup map for ${name}`}
+      camera={{ center: point, radiusKm: MINI_MAP_RADIUS_KM }}
+      distanceUnit={distanceUnit}
+      pins={[{ id, kind: "tool", category, point, accessibilityLabel: `Pickup point of ${name}` }]}
+    />
+  );
+});
+
+export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: SearchResultRowProps) {
   const distance = formatDistance(tool.distanceKm, distanceUnit);
   const labels = [
     tool.name,
@@ -51,21 +70,9 @@ export function SearchResultRow({ MapView, tool, distanceUnit, onPress }: Search
         <ToolBadges tool={tool} />
       </View>
       <View className="w-[24%] overflow-hidden border-l border-border bg-subtle">
-        <MapView
-          isStatic
-          accessibilityLabel={`Pickup map for ${tool.name}`}
-          camera={{ center: point, radiusKm: MINI_MAP_RADIUS_KM }}
-          distanceUnit={distanceUnit}
-          pins={[
-            {
-              id: tool.id,
-              kind: "tool",
-              category: tool.category,
-              point,
-              accessibilityLabel: `Pickup point of ${tool.name}`,
-            },
-          ]}
-        />
+        <AfterFirstFrame>
+          <MiniMap MapView={MapView} tool={tool} distanceUnit={distanceUnit} />
+        </AfterFirstFrame>
       </View>
     </Touchable>
   );

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import { LIMITS } from "@domain/limits";
 import { getCatalogEntry } from "@domain/tools/catalog";
 
 import { CategoryIcon } from "../art/CategoryIcon";
@@ -9,7 +8,6 @@ import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
 import { Screen } from "../ui/Screen";
 import { Section } from "../ui/Section";
-import { Text } from "../ui/Text";
 
 const COMMON_TOOLS = [
   "drill",
@@ -36,10 +34,7 @@ export function SearchSuggestions({
   onClearRecent,
 }: SearchSuggestionsProps) {
   return (
-    <Screen contentClassName="gap-4 px-4 pt-1">
-      <Text variant="caption" color="muted">
-        Type at least {LIMITS.searchTextMinLength} characters of a tool&apos;s name.
-      </Text>
+    <Screen contentClassName="gap-4 px-4 pt-2">
       {recentSearches.length > 0 && (
         <Section
           title="Recent searches"
