@@ -59,6 +59,15 @@ const loanEventSchema = z.object({
 export type LoanEvent = z.infer<typeof loanEventSchema>;
 export type LoanEventType = LoanEvent["type"];
 
+/** The tool's condition according to the party who did not make a handoff's record. */
+const statementSchema = z.object({
+  authorId: z.string(),
+  note: z.string(),
+  photoUrls: z.array(z.string()),
+  missingParts: z.array(z.string()),
+  createdAt: timestampSchema,
+});
+
 /** What a handoff records beyond its photos, note and confirmations. */
 const handoffRecordSchema = z.object({
   recordedBy: z.string(),
@@ -67,15 +76,9 @@ const handoffRecordSchema = z.object({
   /** Whether the recorder marked their own photos and note as a problem. */
   hasProblem: z.boolean(),
   /** Set when the other party confirmed "with a problem". */
-  objection: z
-    .object({
-      authorId: z.string(),
-      note: z.string(),
-      photoUrls: z.array(z.string()),
-      missingParts: z.array(z.string()),
-      createdAt: timestampSchema,
-    })
-    .nullable(),
+  objection: statementSchema.nullable(),
+  /** The other party's last record of this handoff, if they made one. */
+  replacedRecord: statementSchema.extend({ hasProblem: z.boolean() }).optional(),
 });
 export type HandoffRecord = z.infer<typeof handoffRecordSchema>;
 

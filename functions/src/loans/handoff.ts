@@ -3,7 +3,12 @@ import { intersection, xor } from "es-toolkit";
 import type { ParsedCommandInput } from "@domain/commands";
 import { getLocalDate } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
-import { getOtherParty, type HandoffRecord, type Loan } from "@domain/loans/loan";
+import {
+  getOtherParty,
+  type HandoffRecord,
+  type HandoffStage,
+  type Loan,
+} from "@domain/loans/loan";
 import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
 import type { CommandHandler, MemberContext } from "../core/handlers";
@@ -15,19 +20,39 @@ import { readOwnLoan, runLoanAction } from "./runLoanAction";
 
 type ConfirmationInput = ParsedCommandInput<"confirmHandoff">;
 
-/** Recording counts as the recorder's confirmation, and replaces any earlier record. */
+/** The last record of `stage` that `uid` made, whether it is current or was replaced. */
+function findPartyRecord(
+  loan: Loan,
+  stage: HandoffStage,
+  uid: string,
+): HandoffRecord["replacedRecord"] {
+  const record = loan[`${stage}Record`];
+  if (record?.recordedBy !== uid) return record?.replacedRecord;
+  return {
+    authorId: uid,
+    note: loan[`${stage}Note`],
+    photoUrls: loan[`${stage}Photos`],
+    missingParts: record.missingParts,
+    hasProblem: record.hasProblem,
+    createdAt: record.recordedAt,
+  };
+}
+
+/**
+ * Recording counts as the recorder's confirmation. It discards their own earlier record, and keeps
+ * the other party's as evidence.
+ */
 export const recordHandoff: CommandHandler<"recordHandoff"> = (context, input) =>
   runLoanAction(context, input.loanId, STAGE_ACTIONS[input.stage].record, async (loan) => {
     const { member, now } = context;
     const { stage, photoUrls, note, hasProblem } = input;
-    const previousUrls = loan[`${stage}Photos`];
+    const otherId = getOtherParty(loan, member.id).id;
     // A block or a suspension stops a loan only until the tool may have changed hands.
-    if (loan.pickupPhotos.length === 0) {
-      await readContactableMember(context, getOtherParty(loan, member.id).id);
-    }
+    if (loan.pickupPhotos.length === 0) await readContactableMember(context, otherId);
     if (stage === "pickup") {
       await requirePickupAllowed(context, loan, getLocalDate(now, loan.timeZone));
     }
+    const previousUrls = findPartyRecord(loan, stage, member.id)?.photoUrls ?? [];
     await updateHandoffPhotos(context, loan.id, { previousUrls, nextUrls: photoUrls });
 
     const record: HandoffRecord = {
@@ -36,6 +61,7 @@ export const recordHandoff: CommandHandler<"recordHandoff"> = (context, input) =
       missingParts: intersection(loan.toolParts, input.missingParts),
       hasProblem,
       objection: null,
+      replacedRecord: findPartyRecord(loan, stage, otherId),
     };
     const changes = {
       [`${stage}Photos`]: photoUrls,

@@ -43,12 +43,15 @@ export async function syncLoanMemberCopies(server: Server, uid: string): Promise
 async function deleteLoan(context: TransactionContext, path: string): Promise<void> {
   const loan = await context.transaction.get(path, loanSchema);
   if (!loan) return;
+  const statements = [loan.pickupRecord, loan.returnRecord].flatMap((record) => [
+    record?.objection,
+    record?.replacedRecord,
+  ]);
   await releasePhotos(context, "loanReferenceCount", [
     loan.toolPhotoUrl,
     ...loan.pickupPhotos,
     ...loan.returnPhotos,
-    ...(loan.pickupRecord?.objection?.photoUrls ?? []),
-    ...(loan.returnRecord?.objection?.photoUrls ?? []),
+    ...statements.flatMap((statement) => statement?.photoUrls ?? []),
   ]);
   context.transaction.delete(path);
 }
