@@ -83,7 +83,7 @@ export const LIMITS = {
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
 
-/** Sliding-window rate limits. `subject` names the limited thing in the message a member reads. */
+/** `subject` names the limited thing in the message a member reads. */
 export const RATE_LIMITS = {
   sos: { maxCount: 3, windowMinutes: DAY_MINUTES, subject: "SOS requests" },
   loanRequest: { maxCount: 50, windowMinutes: DAY_MINUTES, subject: "borrow requests" },

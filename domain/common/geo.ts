@@ -14,6 +14,7 @@ export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
 export const EARTH_RADIUS_KM = 6371;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const KM_PER_MILE = 1.609344;
+const DISTANCE_FORMAT = new Intl.NumberFormat("en-US");
 
 /** Haversine distance. */
 export function getDistanceKm(from: GeoPoint, to: GeoPoint): number {
@@ -47,5 +48,5 @@ export function getDestinationPoint(
 export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
   const distance = Math.max(unit === "mi" ? distanceKm / KM_PER_MILE : distanceKm, 0.1);
   const rounded = distance < 10 ? Math.round(distance * 10) / 10 : Math.round(distance);
-  return `${rounded.toLocaleString("en-US")} ${unit}`;
+  return `${DISTANCE_FORMAT.format(rounded)} ${unit}`;
 }

@@ -3,7 +3,7 @@ import { LOAN_TOO_LONG_MESSAGE } from "./commands";
 import { addFullDays, countOverdueDays, getRatingDeadline } from "./deadlines";
 import { getUnconfirmedRecord } from "./handoff";
 import type { Loan } from "./loan";
-import { getExtensionDates } from "./scheduling";
+import { getMaxEndDate, getMinExtensionDate } from "./scheduling";
 
 /** Returns the user-facing reason to reject an action, or null to allow it. */
 export type Guard = (loan: Loan, actorId: string | null, now: Date) => string | null;
@@ -25,7 +25,7 @@ export const checkMeetingProposal: Guard = ({ meeting }, actorId, now) => {
 };
 
 export const checkExtensionLimit: Guard = (loan, _actorId, now) =>
-  getExtensionDates(loan, now).length === 0 ? LOAN_TOO_LONG_MESSAGE : null;
+  getMinExtensionDate(loan, now) > getMaxEndDate(loan.startDate) ? LOAN_TOO_LONG_MESSAGE : null;
 
 export const checkExtensionRequest: Guard = (loan) =>
   loan.requestedEndDate ? null : "There is no request for more time to answer.";

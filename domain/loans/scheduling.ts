@@ -26,11 +26,10 @@ export function getMaxEndDate(startDate: LocalDate): LocalDate {
   return addLocalDays(startDate, LIMITS.loanMaxDays);
 }
 
-/** The end dates that an extension can ask for, before other bookings are considered. */
-export function getExtensionDates(loan: Loan, now: Date): LocalDate[] {
+/** The earliest end date that an extension can ask for. It may be past `getMaxEndDate`. */
+export function getMinExtensionDate(loan: Loan, now: Date): LocalDate {
   const today = getLocalDate(now, loan.timeZone);
-  const dates = listDates(addLocalDays(loan.endDate, 1), getMaxEndDate(loan.startDate));
-  return dates.filter((date) => date >= today);
+  return today > loan.endDate ? today : addLocalDays(loan.endDate, 1);
 }
 
 /** The days that an extension to `endDate` adds to `loan`. */

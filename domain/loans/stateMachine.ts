@@ -69,17 +69,19 @@ export function requireTransition(
   return transition;
 }
 
+function isAllowed({ actors, guard }: Transition, loan: Loan, uid: string, now: Date): boolean {
+  return actors.includes(getLoanRole(loan, uid)) && !guard?.(loan, uid, now);
+}
+
 export function getAvailableActions(loan: Loan, uid: string, now: Date): LoanAction[] {
-  const role = getLoanRole(loan, uid);
   return TRANSITIONS[loan.state]
-    .filter(({ actors, guard }) => actors.includes(role) && !guard?.(loan, uid, now))
+    .filter((row) => isAllowed(row, loan, uid, now))
     .map(({ action }) => action);
 }
 
 export function getAwaitedIds(loan: Loan, now: Date): string[] {
-  return loan.participantIds.filter((uid) =>
-    getAvailableActions(loan, uid, now).some((action) => RESPONSE_ACTIONS.includes(action)),
-  );
+  const rows = TRANSITIONS[loan.state].filter(({ action }) => RESPONSE_ACTIONS.includes(action));
+  return loan.participantIds.filter((uid) => rows.some((row) => isAllowed(row, loan, uid, now)));
 }
 
 /** Clears the fields that do not carry over into `state`. */

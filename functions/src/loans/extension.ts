@@ -2,7 +2,7 @@ import { formatLocalDate, type LocalDate } from "@domain/common/dates";
 import { DomainError } from "@domain/common/errors";
 import { LOAN_TOO_LONG_MESSAGE } from "@domain/loans/commands";
 import type { Loan } from "@domain/loans/loan";
-import { getAddedDates, getExtensionDates, getMaxEndDate } from "@domain/loans/scheduling";
+import { getAddedDates, getMaxEndDate, getMinExtensionDate } from "@domain/loans/scheduling";
 
 import type { CommandHandler } from "../core/handlers";
 import { readContactableMember } from "../safety/contact";
@@ -28,7 +28,7 @@ export const requestExtension: CommandHandler<"requestExtension"> = (
 ) =>
   runLoanAction(context, loanId, "requestExtension", async (loan) => {
     requireValidLength(loan, endDate);
-    if (!getExtensionDates(loan, context.now).includes(endDate)) {
+    if (endDate < getMinExtensionDate(loan, context.now)) {
       throw new DomainError("invalid-argument", "Choose a later end date.", "endDate");
     }
     const [calendar] = await Promise.all([

@@ -9,7 +9,7 @@ import {
   omitBooking,
 } from "@domain/loans/availability";
 import type { Loan } from "@domain/loans/loan";
-import { getAddedDates, getExtensionDates, getMaxEndDate } from "@domain/loans/scheduling";
+import { getAddedDates, getMaxEndDate, getMinExtensionDate } from "@domain/loans/scheduling";
 
 import { Button } from "@/components/ui/Button";
 import { Calendar } from "@/components/ui/Calendar";
@@ -27,7 +27,7 @@ export function ExtensionSheet({ loan, onClose }: { loan: Loan; onClose: () => v
   const [endDate, setEndDate] = useState<LocalDate>();
 
   const maxDate = getMaxEndDate(loan.startDate);
-  const [minDate = maxDate] = getExtensionDates(loan, now);
+  const minDate = getMinExtensionDate(loan, now);
   const unavailableRanges = tool ? getUnavailableRanges(omitBooking(tool, loan.id), now) : [];
   const hasOverlap =
     endDate !== undefined && !isRangeFree(unavailableRanges, getAddedDates(loan, endDate));

@@ -1,6 +1,6 @@
 import { addLocalDays, getLocalDate } from "@domain/common/dates";
 import { getNextStage, getUnconfirmedRecord } from "@domain/loans/handoff";
-import { createMeetingInput, getExtensionDates, getMeetingDates } from "@domain/loans/scheduling";
+import { createMeetingInput, getMeetingDates, getMinExtensionDate } from "@domain/loans/scheduling";
 import { getAvailableActions } from "@domain/loans/stateMachine";
 
 import { uploadPhoto } from "../../support/photos";
@@ -64,7 +64,7 @@ function describeLoanCommands({ server, random, state }, loan, uid) {
       actions: ["requestExtension"],
       weight: loan.requestedEndDate ? 0.2 : 2,
       createFields: () => ({
-        endDate: random.drawItem(getExtensionDates(loan, state.now).slice(0, 3)) ?? loan.endDate,
+        endDate: addLocalDays(getMinExtensionDate(loan, state.now), random.drawInteger(0, 2)),
       }),
     },
     approveExtension: {
