@@ -11,9 +11,9 @@ interface ModelSource {
   cachePath: string;
 }
 
-/** EfficientNet-Lite4 in the ONNX Model Zoo. `sha256` is from the file's Git LFS pointer. */
+/** The ONNX Model Zoo's EfficientNet-Lite4, from a pinned commit that keeps it outside Git LFS. */
 const PUBLISHED_MODEL: ModelSource = {
-  url: "https://github.com/onnx/models/raw/main/validated/vision/classification/efficientnet-lite4/model/efficientnet-lite4-11.onnx",
+  url: "https://raw.githubusercontent.com/microsoft/Windows-Machine-Learning/638cd40abc408e7049219e5d7b4fe164c304f2a2/Samples/WinMLSamplesGallery/WinMLSamplesGallery/Models/efficientnet-lite4-11.onnx",
   sha256: "d111689907c06eea7c82e4833ddef758da6453b9d4cf60b7e99ca05c7cbd9c12",
   cachePath: ".cache/models/efficientnet-lite4-11.onnx",
 };
