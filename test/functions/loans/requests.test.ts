@@ -182,25 +182,36 @@ describe("approveLoan", () => {
       code: "not-found",
     });
   });
+});
 
-  test("approves one of twenty overlapping requests that are approved at once", async () => {
+// It has a server of its own, so that the other tests run while it waits for locks.
+test.concurrent(
+  "one of twenty overlapping requests that are approved at once is approved",
+  async () => {
+    const server = createTestServer();
     const { id, lender, tool } = await seedLoan(server);
     const loanIds = [id];
-    while (loanIds.length < 20) loanIds.push((await createLoan(server, { lender, tool })).id);
+    while (loanIds.length < 20) {
+      const borrower = await createMember(server);
+      await server.db.doc(`users/${borrower.uid}`).update({ toolCount: 1 });
+      loanIds.push((await createLoan(server, { lender, tool, borrower })).id);
+    }
 
     const results = await Promise.allSettled(
       loanIds.map((loanId) => server.runCommand(lender, "approveLoan", { loanId })),
     );
+    const loans = await server.readCollection("loans");
+    await server.close();
 
     const messages = results.flatMap(({ reason }) => reason?.message ?? []);
     expect(messages).toEqual(
       Array(19).fill(expect.stringMatching("Not available for these dates")),
     );
-    const loans = await server.readCollection("loans");
     expect(loans.filter(({ state }) => state === "approved")).toHaveLength(1);
     expect(loans.filter(({ state }) => state === "declined")).toHaveLength(19);
-  }, 180_000);
-});
+  },
+  180_000,
+);
 
 describe("declineLoan", () => {
   test("passes the reason on to the borrower", async () => {
