@@ -25,6 +25,17 @@ async function submitAccountStep(page, { email, password }) {
   await getButton(page, "Create account").click();
 }
 
+/** Creates the Auth user, and fails the request that creates the profile. */
+async function interruptSignUp(page, homeAddress) {
+  await submitProfileStep(page, homeAddress);
+  await expect(getText(page, "Almost there")).toBeVisible();
+  allowConsoleError(page, /net::ERR_FAILED/);
+  await page.route("**/api", (route) => route.abort());
+  await submitAccountStep(page, generateCredentials());
+  await expect(getText(page, "No connection")).toBeVisible();
+  await page.unroute("**/api");
+}
+
 async function readAccount(server, email) {
   const { uid } = await server.auth.getUserByEmail(email);
   return (await server.db.doc(getAccountPath(uid)).get()).data();
@@ -117,20 +128,33 @@ test("an invite link fills in the code, and sign-up redeems it", async ({ server
 
 test("an interrupted sign-up resumes after a restart", async ({ server, openApp }) => {
   const page = await openApp(null, { path: "/invite" });
-  await submitProfileStep(page, server.neighborhood.homeAddress);
-  await expect(getText(page, "Almost there")).toBeVisible();
-  allowConsoleError(page, /net::ERR_FAILED/);
-  await page.route("**/api", (route) => route.abort());
-  await submitAccountStep(page, generateCredentials());
-  await expect(getText(page, "No connection")).toBeVisible();
+  await interruptSignUp(page, server.neighborhood.homeAddress);
 
-  await page.unroute("**/api");
   await page.goto("/");
   await expect(getField(page, "Name")).toHaveValue("Ana Ruiz");
   await getButton(page, "Continue").click();
   await getButton(page, "Create account").click();
 
   await expect(getButton(page, "Quick actions")).toBeVisible();
+});
+
+test("signing out of an interrupted sign-up returns to Welcome", async ({ openApp }) => {
+  const page = await openApp(null, { path: "/invite" });
+  await interruptSignUp(page, "97202");
+
+  await getButton(page, "Sign out").click();
+
+  await expect(getText(page, "Borrow, don't buy")).toBeVisible();
+});
+
+test("a visit to sign-up keeps the email typed on Sign in", async ({ openApp }) => {
+  const page = await openApp(null, { path: "/sign-in" });
+  await getField(page, "Email").fill("ana@example.com");
+
+  await getButton(page, "Create an account").click();
+  await getButton(page, "Sign in").click();
+
+  await expect(getField(page, "Email")).toHaveValue("ana@example.com");
 });
 
 test("signing in without a profile resumes the sign-up", async ({ server, openApp }) => {

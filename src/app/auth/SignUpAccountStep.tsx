@@ -8,6 +8,7 @@ import {
   NEXT_KEY_PROPS,
 } from "@/components/account/fieldProps";
 import { HomeLocation } from "@/components/account/HomeLocation";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
 import { IconButton } from "@/components/ui/IconButton";
@@ -22,7 +23,7 @@ function TermsNotice() {
   return (
     <View>
       <Text variant="caption" color="muted" className="text-center">
-        By joining, you confirm you are 18+ and accept our
+        You must be 18+. By joining, you accept our
       </Text>
       <View className="flex-row flex-wrap justify-center">
         <Button
@@ -54,7 +55,11 @@ export function SignUpAccountStep({
     <AuthForm
       step={2}
       title="Almost there"
-      subtitle="Here's the town we found for you."
+      subtitle={
+        isResuming
+          ? "Here's the town we found for you."
+          : "Check your town and set up your sign-in."
+      }
       action={{ label: "Create account", onPress: submit, isLoading: isSubmitting }}
       error={submitError}
     >
@@ -74,7 +79,9 @@ export function SignUpAccountStep({
           }
         />
       )}
-      {!isResuming && (
+      {isResuming ? (
+        <FillerIllustration name="discover" />
+      ) : (
         <>
           <FormField
             {...EMAIL_FIELD_PROPS}

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { formatLocalDate } from "@domain/common/dates";
 
+import { RowGroup } from "@/components/account/RowGroup";
 import { Banner } from "@/components/ui/Banner";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -30,7 +31,9 @@ export function LegalScreen({ route }: ScreenProps<"Terms" | "Privacy">) {
           </Text>
         </View>
       ))}
-      <SupportRow />
+      <RowGroup>
+        <SupportRow />
+      </RowGroup>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { resetConfirmationSchema } from "@domain/members/credentials";
 import { AuthForm } from "@/components/account/AuthForm";
 import { NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from "@/components/account/fieldProps";
 import { FillerIllustration } from "@/components/art/FillerIllustration";
-import { PromptLink } from "@/components/account/PromptLink";
+import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
 import { usePasswordReset } from "@/hooks/account/usePasswordReset";
 import { useCountdown } from "@/hooks/useCountdown";
@@ -15,7 +15,7 @@ import { showErrorToast, showToast } from "@/utils/toast";
 
 import type { ScreenProps } from "../navigation/stack";
 
-function ResendCodeLink({ email }: { email: string }) {
+function ResendCodeButton({ email }: { email: string }) {
   const { requestResetCode } = usePasswordReset();
   const { remainingSeconds, restartCountdown } = useCountdown(LIMITS.resetCodeResendSeconds);
   const resendCode = useMutation({
@@ -28,12 +28,14 @@ function ResendCodeLink({ email }: { email: string }) {
   });
 
   return (
-    <PromptLink
-      prompt="Nothing in your inbox or spam?"
+    <Button
       label={remainingSeconds > 0 ? `Resend in ${remainingSeconds}s` : "Resend code"}
+      variant="text"
+      size="small"
       isDisabled={remainingSeconds > 0}
       isLoading={resendCode.isPending}
       onPress={resendCode.mutate}
+      className="-my-1.5 -mr-3"
     />
   );
 }
@@ -64,7 +66,9 @@ export function NewPasswordScreen({ navigation, route }: ScreenProps<"NewPasswor
         control={control}
         name="code"
         label="Code"
+        labelAccessory={<ResendCodeButton email={email} />}
         placeholder={`${LIMITS.resetCodeLength} digits`}
+        hint="Not in your inbox? Check your spam."
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={() => setFocus("newPassword")}
@@ -77,7 +81,6 @@ export function NewPasswordScreen({ navigation, route }: ScreenProps<"NewPasswor
         onSubmitEditing={submit}
       />
       <FillerIllustration name="mail" />
-      <ResendCodeLink email={email} />
     </AuthForm>
   );
 }

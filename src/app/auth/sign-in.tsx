@@ -8,8 +8,8 @@ import {
   NEXT_KEY_PROPS,
   PASSWORD_FIELD_PROPS,
 } from "@/components/account/fieldProps";
-import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { PromptLink } from "@/components/account/PromptLink";
+import { FillerIllustration } from "@/components/art/FillerIllustration";
 import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
 import { useSignIn } from "@/hooks/account/useSignIn";

@@ -1,11 +1,12 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { PromptLink } from "@/components/account/PromptLink";
 import { useSignOut } from "@/hooks/account/useSignOut";
 import { useSignUp } from "@/hooks/account/useSignUp";
 import { useAuthState } from "@/hooks/useCurrentMember";
 
+import { DiscardChangesGuard } from "../navigation/DiscardChangesGuard";
 import type { ScreenProps } from "../navigation/stack";
 import { SignUpAccountStep } from "./SignUpAccountStep";
 import { SignUpProfileStep } from "./SignUpProfileStep";
@@ -19,8 +20,9 @@ function SignOutLink() {
 
 export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
   const signUp = useSignUp();
-  const { step, setStep, isResuming } = signUp;
-  const { setValue } = signUp.profileForm;
+  const { status } = useAuthState();
+  const { step, setStep, profileForm, credentialsForm } = signUp;
+  const { setValue } = profileForm;
   const inviteCode = route.params?.inviteCode;
 
   useEffect(() => {
@@ -28,7 +30,9 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
   }, [inviteCode, setValue]);
 
   // The route outlives a sign-out, and must not show the previous user's draft.
-  const hasSignedOut = useAuthState().status === "signedOut" && isResuming;
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (status === "needsProfile" && !wasSignedIn) setWasSignedIn(true);
+  const hasSignedOut = wasSignedIn && status === "signedOut";
   useEffect(() => {
     if (hasSignedOut) navigation.reset({ routes: [{ name: "Welcome" }] });
   }, [hasSignedOut, navigation]);
@@ -40,19 +44,20 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
   });
 
   function openSignIn() {
-    const email = signUp.credentialsForm.getValues("email");
-    navigation.navigate("SignIn", { email }, { pop: true });
+    const email = credentialsForm.getValues("email");
+    navigation.navigate("SignIn", email ? { email } : undefined, { pop: true });
   }
 
   if (hasSignedOut) return null;
   const Step = step === "profile" ? SignUpProfileStep : SignUpAccountStep;
   return (
     <Step signUp={signUp}>
-      {isResuming ? (
+      {status === "needsProfile" && !credentialsForm.isSubmitting ? (
         <SignOutLink />
       ) : (
         <PromptLink prompt="Already a member?" label="Sign in" onPress={openSignIn} />
       )}
+      <DiscardChangesGuard hasChanges={step === "profile" && profileForm.isDirty} />
     </Step>
   );
 }

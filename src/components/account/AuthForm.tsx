@@ -2,8 +2,7 @@ import { range } from "es-toolkit";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
-import { Button, type ButtonProps } from "../ui/Button";
-import { FieldError } from "../ui/FieldError";
+import type { ButtonProps } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 
@@ -37,18 +36,10 @@ function StepIndicator({ step }: { step: number }) {
 /** The layout of the sign-in, sign-up and password reset screens. */
 export function AuthForm({ title, subtitle, step, action, error, children }: AuthFormProps) {
   return (
-    <Screen
-      contentClassName="gap-4 px-4 pb-2 pt-5"
-      footer={
-        <>
-          <FieldError message={error} />
-          <Button {...action} />
-        </>
-      }
-    >
+    <Screen contentClassName="gap-4 px-4 pb-2 pt-5" action={action} error={error}>
       <View className="mb-1 gap-1">
         {step !== undefined && <StepIndicator step={step} />}
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display">
           {title}
         </Text>
         <Text color="muted">{subtitle}</Text>

@@ -6,7 +6,7 @@ import { Text } from "../ui/Text";
 /** A question and the text button that answers it, at the bottom of a form. */
 export function PromptLink({ prompt, ...buttonProps }: ButtonProps & { prompt: string }) {
   return (
-    <View className="mt-auto flex-row flex-wrap items-center justify-center gap-x-1">
+    <View className="mt-auto flex-row flex-wrap items-center justify-center">
       <Text variant="small" color="muted" className="text-center">
         {prompt}
       </Text>

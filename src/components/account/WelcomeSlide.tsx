@@ -1,4 +1,4 @@
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 
 import { Illustration } from "../art/Illustration";
 import { Text } from "../ui/Text";
@@ -28,13 +28,16 @@ interface WelcomeSlideProps {
 }
 
 export function WelcomeSlide({ slide, width, height }: WelcomeSlideProps) {
+  const { fontScale } = useWindowDimensions();
+  const illustrationWidth = Math.min(width * 0.9, (height * 0.65) / fontScale);
+
   return (
     <ScrollView
       style={{ width, height }}
       alwaysBounceVertical={false}
       contentContainerClassName="grow items-center justify-center gap-2 px-6"
     >
-      <Illustration name={slide.illustration} width={Math.min(width * 0.9, height * 0.65)} />
+      <Illustration name={slide.illustration} width={illustrationWidth} />
       <Text role="heading" variant="title" className="mt-4 text-center">
         {slide.title}
       </Text>

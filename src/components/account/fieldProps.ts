@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { LIMITS } from "@domain/limits";
 
 import type { TextFieldProps } from "../ui/TextField";
@@ -43,7 +45,8 @@ export const HOME_ADDRESS_FIELD_PROPS = {
   hint: "Private. Neighbors see only your zip code.",
   characterLimit: LIMITS.homeAddressMaxLength,
   autoCapitalize: "words",
-  autoComplete: "street-address",
+  // Android's "street-address" fills only the street line, without the zip code.
+  autoComplete: Platform.OS === "android" ? "postal-address" : "street-address",
   autoCorrect: false,
 } satisfies TextFieldProps;
 

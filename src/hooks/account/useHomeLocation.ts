@@ -1,7 +1,8 @@
 import { useState } from "react";
+import { AccessibilityInfo, Keyboard } from "react-native";
 
 import type { GeoPoint } from "@domain/common/geo";
-import type { ZipArea } from "@domain/members/home";
+import { formatZipArea, type ZipArea } from "@domain/members/home";
 
 import { useCommand } from "../useCommand";
 
@@ -15,6 +16,8 @@ export function useHomeLocation(initialArea: ZipArea | null, initialPin: GeoPoin
     const nextArea = await fetchArea({ homeAddress });
     if (area && area.zip !== nextArea.zip) setPin(null);
     setArea(nextArea);
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(`Found ${formatZipArea(nextArea)}`);
   }
 
   return { area, pin, setPin, locateAddress };
