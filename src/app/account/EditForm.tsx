@@ -1,7 +1,6 @@
 import { useEffect, type PropsWithChildren } from "react";
 
-import { Button, type ButtonProps } from "@/components/ui/Button";
-import { FieldError } from "@/components/ui/FieldError";
+import type { ButtonProps } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 
 import { DiscardChangesGuard } from "../navigation/DiscardChangesGuard";
@@ -25,14 +24,7 @@ export function EditForm({ action, error, hasChanges, isSaved, children }: EditF
   }, [isSaved, navigation]);
 
   return (
-    <Screen
-      footer={
-        <>
-          <FieldError message={error} />
-          <Button {...action} isDisabled={!hasChanges} />
-        </>
-      }
-    >
+    <Screen action={{ ...action, isDisabled: !hasChanges }} error={error}>
       {children}
       <DiscardChangesGuard hasChanges={hasChanges && !isSaved} />
     </Screen>

@@ -7,6 +7,7 @@ import { TrustSummary } from "@/components/loans/TrustSummary";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 
+import { useAppNavigation } from "../navigation/stack";
 import { ProfileReviews } from "./ProfileReviews";
 import { ProfileTools } from "./ProfileTools";
 
@@ -17,9 +18,12 @@ interface ProfileContentProps extends PropsWithChildren {
 
 /** A member's profile. `children` are the viewer's actions, shown beneath the name. */
 export function ProfileContent({ member, areToolsHidden = false, children }: ProfileContentProps) {
+  const navigation = useAppNavigation();
+  const openReviews = () => navigation.push("MemberReviews", { memberId: member.id });
+
   return (
     <Screen>
-      <ProfileHeader member={member} />
+      <ProfileHeader member={member} onPressRating={openReviews} />
       {children}
       <TrustSummary member={member} />
       {!areToolsHidden && (
@@ -27,7 +31,9 @@ export function ProfileContent({ member, areToolsHidden = false, children }: Pro
           <ProfileTools memberId={member.id} />
         </Section>
       )}
-      <ProfileReviews member={member} />
+      <Section title="Reviews">
+        <ProfileReviews member={member} onSeeAll={openReviews} />
+      </Section>
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function SignOutButton() {
         message={
           hasUnsentItems
             ? `You'll lose ${formatCount(unsentCount, "unsent item")} if you sign out now.`
-            : "Your tools, loans and chats will be here when you sign back in."
+            : "Your tools, loans and chats will be here when you sign back in. Drafts on this phone are cleared."
         }
         action={{
           label: hasUnsentItems ? "Sign out anyway" : "Sign out",

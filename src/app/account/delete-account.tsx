@@ -1,10 +1,10 @@
+import { View } from "react-native";
+
 import { signInSchema } from "@domain/members/credentials";
 import { FORMER_MEMBER_NAME } from "@domain/members/member";
 
 import { PASSWORD_FIELD_PROPS } from "@/components/account/fieldProps";
 import { RowGroup } from "@/components/account/RowGroup";
-import { Button } from "@/components/ui/Button";
-import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
@@ -25,21 +25,20 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button
-            label="Delete my account"
-            variant="danger"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
+      action={{
+        label: "Delete my account",
+        variant: "danger",
+        isLoading: isSubmitting,
+        onPress: submit,
+      }}
+      error={submitError}
     >
-      <Text role="heading" variant="title">
-        This is permanent
-      </Text>
+      <View className="gap-1">
+        <Text role="heading" variant="title">
+          This is permanent
+        </Text>
+        <Text color="muted">Finish any loan in progress first.</Text>
+      </View>
       <RowGroup>
         <ListRow
           title="Removed"

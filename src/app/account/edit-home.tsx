@@ -55,9 +55,9 @@ export function EditHomeScreen() {
         {...HOME_ADDRESS_FIELD_PROPS}
         control={control}
         name="homeAddress"
-        returnKeyType="search"
+        returnKeyType="done"
         onChangeText={() => setIsAddressLocated(false)}
-        onSubmitEditing={submit}
+        onSubmitEditing={isAddressLocated ? undefined : submit}
       />
       {isAddressLocated && area && (
         <HomeLocation adapters={adapters} area={area} pin={pin} onPinChange={setPin} />

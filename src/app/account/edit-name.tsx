@@ -1,6 +1,10 @@
+import { useWatch } from "react-hook-form";
+
 import { memberCommands } from "@domain/members/commands";
 
 import { DISPLAY_NAME_FIELD_PROPS } from "@/components/account/fieldProps";
+import { ProfileHeader } from "@/components/account/ProfileHeader";
+import { Card } from "@/components/ui/Card";
 import { FormField } from "@/components/ui/FormField";
 import { useCommand } from "@/hooks/useCommand";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
@@ -20,6 +24,7 @@ export function EditNameScreen() {
       showToast("Name saved");
     },
   });
+  const typedName = useWatch({ control, name: "displayName" }).trim();
 
   return (
     <EditForm
@@ -33,9 +38,13 @@ export function EditNameScreen() {
         control={control}
         name="displayName"
         hint="Neighbors see this name on your tools, loans, chats and reviews."
+        autoFocus
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={isDirty ? submit : undefined}
       />
+      <Card aria-hidden>
+        <ProfileHeader member={{ ...member, displayName: typedName || member.displayName }} />
+      </Card>
     </EditForm>
   );
 }

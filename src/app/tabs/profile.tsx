@@ -19,7 +19,7 @@ export function ProfileScreen() {
           variant="outline"
           size="small"
           onPress={() => navigation.navigate("Settings")}
-          className="min-w-32 grow"
+          className="min-w-[48%] grow"
         />
         <Button
           label="Invite"
@@ -27,7 +27,7 @@ export function ProfileScreen() {
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate("Invite")}
-          className="min-w-32 grow"
+          className="min-w-[48%] grow"
         />
       </View>
     </ProfileContent>

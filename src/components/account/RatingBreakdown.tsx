@@ -32,10 +32,10 @@ export function RatingBreakdown({ member }: { member: Member }) {
               aria-label={`${formatCount(stars, "star")}: ${formatCount(reviewCount, "review")}`}
               className="flex-row items-center gap-1"
             >
-              <Text variant="caption" color="muted" className="min-w-2.5 text-center">
+              <Text variant="caption" color="muted" className="min-w-4 text-center">
                 {stars}
               </Text>
-              <Icon name="star" size={11} color="accent" />
+              <Icon isInline name="star" size={11} color="accent" />
               <View className="ml-1 h-2 flex-1 overflow-hidden rounded-full bg-subtle">
                 <View
                   className="h-full rounded-full bg-accent"

@@ -19,6 +19,12 @@ export const NEIGHBOR_SCENES = {
     steps: ["See all tools"],
     expected: "Floor Jack",
   },
+  neighborReviews: {
+    route: "MemberReviews",
+    link: "neighbor",
+    steps: ["5.0 stars, 1 review"],
+    expected: "5 stars: 1 review",
+  },
   neighborMenu: { route: "Member", link: "neighbor", steps: ["More options"], expected: "Block" },
   blockDialog: {
     route: "Member",
