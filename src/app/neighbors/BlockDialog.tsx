@@ -1,8 +1,11 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import type { Member } from "@domain/members/member";
 
 import { Dialog } from "@/components/ui/Dialog";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
 import { useIsBlocked } from "@/hooks/neighbors/useIsBlocked";
 import { useCommand } from "@/hooks/useCommand";
 import { showToast } from "@/utils/toast";
@@ -12,8 +15,15 @@ const BLOCK_ACTION = {
   label: "Block",
   variant: "danger",
   resultLabel: "Blocked",
-  message:
-    "You won't get each other's messages, requests or SOS, and you won't see their tools. Loans that haven't started are cancelled; one in progress can still be finished. We won't tell them you blocked them.",
+  message: "We won't tell them.",
+  effects: [
+    { icon: "chatbubble-outline", text: "You won't get each other's messages, requests or SOS." },
+    { icon: "eye-off-outline", text: "You won't see their tools." },
+    {
+      icon: "calendar-outline",
+      text: "Upcoming loans are cancelled. One in progress can be finished.",
+    },
+  ],
 } as const;
 
 const UNBLOCK_ACTION = {
@@ -22,6 +32,7 @@ const UNBLOCK_ACTION = {
   variant: "primary",
   resultLabel: "Unblocked",
   message: "You'll see their tools again, and they can send you messages, requests and SOS.",
+  effects: [],
 } as const;
 
 interface BlockDialogProps {
@@ -53,6 +64,15 @@ export function BlockDialog({ member, onClose }: BlockDialogProps) {
       }}
       error={errorMessage}
       onClose={onClose}
-    />
+    >
+      {action.effects.map(({ icon, text }) => (
+        <View key={icon} className="flex-row items-center gap-3">
+          <Icon isInline name={icon} color="muted" />
+          <Text variant="small" className="flex-1">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Dialog>
   );
 }

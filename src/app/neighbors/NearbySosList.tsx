@@ -13,7 +13,7 @@ const PREVIEW_MAX_COUNT = 2;
 export function NearbySosList({ className = "" }: { className?: string }) {
   const navigation = useAppNavigation();
   const now = useNow();
-  const { data: notices = [] } = useNearbySos(now);
+  const { data: notices = [] } = useNearbySos(now, PREVIEW_MAX_COUNT + 1);
   if (notices.length === 0) return null;
 
   return (

@@ -18,23 +18,23 @@ import { CloseSosButton } from "./CloseSosButton";
 
 function NoReplies({ isOpen, recipientCount }: { isOpen: boolean; recipientCount: number }) {
   const navigation = useAppNavigation();
-  if (!isOpen) {
-    const message = "Next time, try keeping it open for longer.";
-    return <EmptyState illustration="messages" title="No one replied" message={message} />;
+  if (recipientCount === 0) {
+    return (
+      <EmptyState
+        illustration="invite"
+        title="No neighbors in range yet"
+        message="No one close by is on Overfence. Invite your street, so your next SOS is heard."
+      >
+        <Button label="Invite neighbors" onPress={() => navigation.navigate("Invite")} />
+      </EmptyState>
+    );
   }
-  if (recipientCount > 0) {
+  if (isOpen) {
     const message = "Each neighbor who can help gets a private chat with you.";
     return <EmptyState illustration="messages" title="No replies yet" message={message} />;
   }
-  return (
-    <EmptyState
-      illustration="invite"
-      title="No neighbors in range yet"
-      message="No one close by is on Overfence. Invite your street, so your next SOS is heard."
-    >
-      <Button label="Invite neighbors" onPress={() => navigation.navigate("Invite")} />
-    </EmptyState>
-  );
+  const message = "Next time, try keeping it open for longer.";
+  return <EmptyState illustration="messages" title="No one replied" message={message} />;
 }
 
 /** The author's view of a request, with its replies. */

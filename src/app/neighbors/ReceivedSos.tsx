@@ -10,9 +10,10 @@ import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { useSosReply } from "@/hooks/neighbors/useSosReply";
 import { useMarkNoticeRead } from "@/hooks/notices/useNotices";
+import { useCommand } from "@/hooks/useCommand";
 import { usePreferences } from "@/hooks/usePreferences";
+import { showErrorToast } from "@/utils/toast";
 
 import { useAppNavigation } from "../navigation/stack";
 
@@ -21,9 +22,13 @@ export function ReceivedSos({ notice, now }: { notice: SosNotice; now: Date }) {
   const navigation = useAppNavigation();
   const { sos, createdAt } = notice;
   const { preferences } = usePreferences();
-  const { openReplyThread, isOpening } = useSosReply(sos.id);
+  const replyToSos = useCommand("replyToSos", { onError: showErrorToast });
   const isOpen = isSosNoticeOpen(notice, now);
   useMarkNoticeRead(notice);
+
+  function openChat({ threadId }: { threadId: string }) {
+    navigation.navigate("Chat", { collection: "threads", conversationId: threadId });
+  }
 
   return (
     <Screen
@@ -34,8 +39,8 @@ export function ReceivedSos({ notice, now }: { notice: SosNotice; now: Date }) {
             <Button
               label="Offer help"
               icon="chatbubble"
-              isLoading={isOpening}
-              onPress={openReplyThread}
+              isLoading={replyToSos.isPending}
+              onPress={() => replyToSos.mutate({ sosId: sos.id }, { onSuccess: openChat })}
             />
             <Text variant="caption" color="muted" className="text-center">
               Opens a chat that only you two can see.

@@ -36,7 +36,7 @@ export function ReportResult({ outcome, target }: ReportResultProps) {
   return (
     <Screen
       contentClassName="justify-center p-4"
-      footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+      action={{ label: "Done", onPress: () => navigation.goBack() }}
     >
       <EmptyState illustration="notices" {...OUTCOME_TEXTS[outcome]}>
         {target.targetType === "user" && !isBlocked && (

@@ -12,7 +12,7 @@ export function SosDetail({ sosId }: { sosId: string }) {
   const navigation = useAppNavigation();
   const now = useNow();
   const ownSos = useOwnSos(sosId);
-  const notice = useSosNotice(sosId, now);
+  const notice = useSosNotice(sosId);
   if (ownSos.data) return <OwnSos sos={ownSos.data} now={now} />;
   if (notice.data) return <ReceivedSos notice={notice.data} now={now} />;
 

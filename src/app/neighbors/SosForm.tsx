@@ -6,11 +6,10 @@ import { formatDistance } from "@domain/common/geo";
 import { formatCount } from "@domain/common/text";
 import { LIMITS } from "@domain/limits";
 
+import { NEXT_KEY_PROPS } from "@/components/account/fieldProps";
 import { Illustration } from "@/components/art/Illustration";
 import { EmergencyBanner } from "@/components/neighbors/EmergencyBanner";
-import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
-import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -32,12 +31,8 @@ export function SosForm({ header, initialTitle }: { header: ReactNode; initialTi
   return (
     <Screen
       contentClassName="gap-4 p-4"
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Send SOS" icon="megaphone" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      action={{ label: "Send SOS", icon: "megaphone", isLoading: isSubmitting, onPress: submit }}
+      error={submitError}
     >
       {header}
       <View className="flex-row items-center gap-3">
@@ -48,13 +43,12 @@ export function SosForm({ header, initialTitle }: { header: ReactNode; initialTi
       </View>
       <EmergencyBanner />
       <FormField
+        {...NEXT_KEY_PROPS}
         control={control}
         name="title"
         label="What do you need?"
         placeholder="A wet vacuum, tonight"
         characterLimit={LIMITS.sosTitleMaxLength}
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus("details")}
       />
       <FormField

@@ -25,7 +25,7 @@ export function SosNoticeRow({ notice, now }: { notice: SosNotice; now: Date }) 
         <Icon name="megaphone" size={20} color="on-primary" />
       </View>
       <View className="flex-1">
-        <Text variant="captionStrong" color="warning" numberOfLines={1}>
+        <Text variant="captionStrong" color="warning" numberOfLines={2}>
           {notice.title}
         </Text>
         <Text variant="label" numberOfLines={2}>

@@ -30,7 +30,7 @@ export function InviteScreen() {
   return (
     <Screen
       contentClassName="gap-3 p-4"
-      footer={<Button label="Share invite" icon="share-outline" onPress={shareMessage} />}
+      action={{ label: "Share invite", icon: "share-outline", onPress: shareMessage }}
     >
       <Text variant="small" color="muted" className="text-center">
         More neighbors, more tools. We’ll tell you when someone joins with your code.

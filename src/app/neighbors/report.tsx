@@ -4,8 +4,6 @@ import { LIMITS } from "@domain/limits";
 import { REPORT_CATEGORIES } from "@domain/safety/report";
 
 import { ReasonPicker } from "@/components/neighbors/ReasonPicker";
-import { Button } from "@/components/ui/Button";
-import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
@@ -23,12 +21,8 @@ export function ReportScreen({ route: { params: target } }: ScreenProps<"Report"
   return (
     <Screen
       contentClassName="gap-4 p-4"
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Send report" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      action={{ label: "Send report", isLoading: isSubmitting, onPress: submit }}
+      error={submitError}
     >
       <ListRow
         title={target.targetName}
@@ -52,7 +46,7 @@ export function ReportScreen({ route: { params: target } }: ScreenProps<"Report"
         name="details"
         label="Details"
         placeholder="What happened, and when?"
-        hint="If anyone is in danger, call 911."
+        hint="Optional, unless you chose “Something else”. If anyone is in danger, call 911."
         characterLimit={LIMITS.reportDetailsMaxLength}
         multiline
       />

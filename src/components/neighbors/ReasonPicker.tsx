@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { FieldError } from "../ui/FieldError";
+import { FieldLabel } from "../ui/FieldLabel";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -17,7 +18,7 @@ interface ReasonPickerProps {
 export function ReasonPicker({ reasons, value, onChange, error }: ReasonPickerProps) {
   return (
     <View className="gap-1.5">
-      <Text variant="label">{LABEL}</Text>
+      <FieldLabel label={LABEL} />
       <View role="radiogroup" aria-label={LABEL} className="gap-2">
         {reasons.map((reason) => {
           const isSelected = reason === value;
@@ -31,6 +32,7 @@ export function ReasonPicker({ reasons, value, onChange, error }: ReasonPickerPr
               className={`flex-row items-center gap-3 rounded-xl border p-3 ${isSelected ? "border-primary-strong bg-primary-soft" : "border-border bg-surface"}`}
             >
               <Icon
+                isInline
                 name={isSelected ? "radio-button-on" : "radio-button-off"}
                 color={isSelected ? "primary-strong" : "muted"}
               />

@@ -10,6 +10,7 @@ import {
   createSosNoticeQuery,
   createSosQuery,
   createSosThreadsQuery,
+  findCachedSosNotice,
 } from "@/services/neighbors/sosQueries";
 
 const NEARBY_PAGE_SIZE = 10;
@@ -27,19 +28,17 @@ export function useOwnSos(sosId: string) {
 }
 
 /** `data` is null unless the member is a recipient. Until it loads, the list's copy is used. */
-export function useSosNotice(sosId: string, now: Date) {
-  const query = useLiveQuery(createSosNoticeQuery(sosId, useSession().uid));
-  const listedNotice = useNearbySos(now).data?.find(({ sos }) => sos.id === sosId);
-  return query.data === undefined ? { ...query, data: listedNotice } : query;
+export function useSosNotice(sosId: string) {
+  const { uid, offlineCache } = useSession();
+  const query = useLiveQuery(createSosNoticeQuery(sosId, uid));
+  if (query.data !== undefined) return query;
+  return { ...query, data: findCachedSosNotice(offlineCache, sosId) };
 }
 
 /** The requests that the member received and that are still open at `now`. */
-export function useNearbySos(now: Date) {
+export function useNearbySos(now: Date, pageSize = NEARBY_PAGE_SIZE) {
   const { uid } = useSession();
-  const query = usePagedQuery(
-    (maxCount) => createOpenSosNoticesQuery(uid, maxCount),
-    NEARBY_PAGE_SIZE,
-  );
+  const query = usePagedQuery((maxCount) => createOpenSosNoticesQuery(uid, maxCount), pageSize);
   return { ...query, data: query.data?.filter((notice) => isSosNoticeOpen(notice, now)) };
 }
 

@@ -11,8 +11,10 @@ import {
 } from "@domain/sos/sos";
 
 import { createCollectionQuery, createDocumentQuery } from "../core/dataQuery";
+import type { OfflineCache } from "../core/offlineCache";
 
 const RECENT_SOS_MAX_COUNT = 3;
+const OPEN_NOTICES_KEY = "sos/nearby";
 
 export function createSosQuery(sosId: string) {
   return createDocumentQuery(getSosPath(sosId), sosSchema);
@@ -39,7 +41,7 @@ export function createRecentSosQuery(uid: string) {
 /** Latest expiry first, so notices that the schedule has yet to expire displace no open one. */
 export function createOpenSosNoticesQuery(uid: string, maxCount: number) {
   return createCollectionQuery({
-    key: "sos/nearby",
+    key: OPEN_NOTICES_KEY,
     schema: sosNoticeSchema,
     maxCount,
     buildQuery: (db) =>
@@ -49,6 +51,11 @@ export function createOpenSosNoticesQuery(uid: string, maxCount: number) {
         orderBy("sos.expiresAt", "desc"),
       ),
   });
+}
+
+export function findCachedSosNotice(offlineCache: OfflineCache, sosId: string) {
+  const notices = offlineCache.readAll(OPEN_NOTICES_KEY, sosNoticeSchema.array()).flat();
+  return notices.find(({ sos }) => sos.id === sosId);
 }
 
 /** Ordering by the last message also omits the threads that have none. */

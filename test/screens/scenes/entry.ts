@@ -29,12 +29,26 @@ export const VISITOR_SCENES = {
     expected: "Enter your name.",
     exitSteps: ["Back"],
   },
+  signUpDiscardDialog: {
+    route: "SignUp",
+    link: "/",
+    steps: ["Skip", ["Name", "Theo"], "Back"],
+    expected: "Discard your changes?",
+    exitSteps: ["Discard"],
+  },
   signUpAccount: {
+    route: "SignUp",
+    link: "/",
+    steps: ["Skip", ...PROFILE_STEPS],
+    expected: "Pin my home",
+    exitSteps: ["Change address", "Back", "Discard"],
+  },
+  signUpPin: {
     route: "SignUp",
     link: "/",
     steps: ["Skip", ...PROFILE_STEPS, "Pin my home"],
     expected: "Move pin north",
-    exitSteps: ["Change address", "Back"],
+    exitSteps: ["Change address", "Back", "Discard"],
   },
   resetPassword: {
     route: "ResetPassword",
@@ -91,6 +105,18 @@ export const EMPTY_SCENES = {
     expected: "You're all caught up",
   },
   nearbySos: { route: "Sos", link: "/sos", steps: ["Help others"], expected: "All quiet nearby" },
+  ownSos: {
+    route: "Sos",
+    link: "/sos",
+    steps: [["What do you need?", "Jumper cables"], "Send SOS"],
+    expected: "No neighbors in range yet",
+  },
+  closedSos: {
+    route: "Sos",
+    link: "/sos",
+    steps: ["Close SOS", "Close it", "Your recent SOS", "Jumper cables"],
+    expected: "No neighbors in range yet",
+  },
   blockedMembers: {
     route: "BlockedMembers",
     link: "/settings",
