@@ -9,8 +9,6 @@ import { ConditionRecord } from "@/components/loans/ConditionRecord";
 import { PartsChecklist } from "@/components/loans/PartsChecklist";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
-import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { Screen } from "@/components/ui/Screen";
 import { ToggleRow } from "@/components/ui/ToggleRow";
@@ -95,17 +93,13 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
   return (
     <Screen
       contentClassName="gap-4 p-4"
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button
-            label={isObjection ? "Confirm with a problem" : `Confirm ${target.stage}`}
-            isLoading={isSubmitting}
-            isDisabled={photoDraft.isPicking}
-            onPress={submit}
-          />
-        </>
-      }
+      action={{
+        label: isObjection ? "Confirm with a problem" : `Confirm ${target.stage}`,
+        isLoading: isSubmitting,
+        isDisabled: photoDraft.isPicking,
+        onPress: submit,
+      }}
+      error={submitError}
     >
       <Banner icon="camera" {...getInstructions(loan, target, otherParty)} />
       {isObjection && noteField}

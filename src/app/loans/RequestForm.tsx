@@ -18,9 +18,7 @@ import type { Tool } from "@domain/tools/tool";
 
 import { FreeDateChips } from "@/components/loans/FreeDateChips";
 import { ToolSummary } from "@/components/tools/ToolSummary";
-import { Button } from "@/components/ui/Button";
 import { Calendar } from "@/components/ui/Calendar";
-import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { RatingLabel } from "@/components/ui/RatingLabel";
 import { Screen } from "@/components/ui/Screen";
@@ -87,11 +85,16 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
   return (
     <Screen
       contentClassName="gap-4 p-4"
+      action={{
+        label: "Send request",
+        isLoading: form.isSubmitting,
+        isDisabled: availabilityError !== undefined,
+        onPress: form.submit,
+      }}
+      error={error}
       footer={
         <>
-          {error ? (
-            <FieldError message={error} />
-          ) : (
+          {!error && (
             <Text variant="label" aria-live="polite" className="text-center">
               {describeDates(dates)}
             </Text>
@@ -102,12 +105,6 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
               onSelect={changeSelection}
             />
           )}
-          <Button
-            label="Send request"
-            isLoading={form.isSubmitting}
-            isDisabled={availabilityError !== undefined}
-            onPress={form.submit}
-          />
         </>
       }
     >

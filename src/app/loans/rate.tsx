@@ -8,8 +8,6 @@ import type { Loan } from "@domain/loans/loan";
 
 import { StarPicker } from "@/components/loans/StarPicker";
 import { Avatar } from "@/components/ui/Avatar";
-import { Button } from "@/components/ui/Button";
-import { FieldError } from "@/components/ui/FieldError";
 import { FormField } from "@/components/ui/FormField";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -43,12 +41,8 @@ function RatingForm({ loan }: { loan: Loan }) {
 
   return (
     <Screen
-      footer={
-        <>
-          <FieldError message={form.submitError} />
-          <Button label="Submit rating" isLoading={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
+      action={{ label: "Submit rating", isLoading: form.isSubmitting, onPress: form.submit }}
+      error={form.submitError}
     >
       <View className="items-center gap-1 pt-2">
         <Avatar name={otherParty.name} size="large" />

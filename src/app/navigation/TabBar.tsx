@@ -5,7 +5,7 @@ import { Badge, formatBadgeCount } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useAttentionCounts, usePrefetchHandoffLoans } from "@/hooks/loans/useLoans";
+import { useAttentionLoans, usePrefetchHandoffLoans } from "@/hooks/loans/useLoans";
 
 import { QuickActions } from "./QuickActions";
 import type { TabRoutes } from "./stack";
@@ -18,7 +18,7 @@ const TAB_ICONS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const attentionCounts = useAttentionCounts();
+  const attentionCount = useAttentionLoans().length;
   usePrefetchHandoffLoans();
 
   function renderTab(name: keyof TabRoutes, badgeCount = 0) {
@@ -59,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {renderTab("Home")}
         {renderTab("Garage")}
         <View className="w-16" />
-        {renderTab("Requests", attentionCounts.lender + attentionCounts.borrower)}
+        {renderTab("Requests", attentionCount)}
         {renderTab("Profile")}
       </View>
       <QuickActions />

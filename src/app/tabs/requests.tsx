@@ -12,8 +12,9 @@ import { QueryList } from "@/components/ui/QueryList";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { GUTTER } from "@/constants/theme";
-import { useAttentionCounts, useRoleLoans } from "@/hooks/loans/useLoans";
+import { useAttentionLoans, useRoleLoans } from "@/hooks/loans/useLoans";
 import { useUnsentRequests } from "@/hooks/loans/useUnsentLoanItems";
+import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useNow } from "@/hooks/useNow";
 
 import { BrowseToolsButton } from "../discovery/BrowseToolsButton";
@@ -79,11 +80,20 @@ function NoRequests({ isIncoming }: { isIncoming: boolean }) {
   );
 }
 
-export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, "Requests">) {
-  const attentionCounts = useAttentionCounts();
-  const [initialDirection] = useState<"incoming" | "outgoing">(
-    attentionCounts.lender === 0 && attentionCounts.borrower > 0 ? "outgoing" : "incoming",
+/** "outgoing" if, when the caller mounts, the tab's badge counts only outgoing loans. */
+function useInitialDirection() {
+  const { member } = useCurrentMember();
+  const loans = useAttentionLoans();
+  const [isOutgoing] = useState(
+    loans.length > 0 && loans.every(({ borrowerId }) => borrowerId === member.id),
   );
+  return isOutgoing ? "outgoing" : "incoming";
+}
+
+export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, "Requests">) {
+  const incomingCount = useAttentionLoans("lender").length;
+  const outgoingCount = useAttentionLoans("borrower").length;
+  const initialDirection = useInitialDirection();
   const direction = route.params?.direction ?? initialDirection;
   const isIncoming = direction === "incoming";
   const now = useNow();
@@ -96,8 +106,8 @@ export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRo
       <View className="px-4 pb-1 pt-2">
         <SegmentedControl<typeof direction>
           options={[
-            { value: "incoming", label: "Incoming", badgeCount: attentionCounts.lender },
-            { value: "outgoing", label: "Outgoing", badgeCount: attentionCounts.borrower },
+            { value: "incoming", label: "Incoming", badgeCount: incomingCount },
+            { value: "outgoing", label: "Outgoing", badgeCount: outgoingCount },
           ]}
           value={direction}
           onChange={(value) => navigation.setParams({ direction: value })}

@@ -44,6 +44,7 @@ function StagePhotos({ loan, viewerId, stage }: StageProps) {
   const record = loan[`${stage}Record`];
   if (!record) return null;
   const urls = loan[`${stage}Photos`];
+  const isConfirmed = loan[`${stage}ConfirmedBy`].length === loan.participantIds.length;
   const columnCount = (loan.returnRecord ? 2 : 1) * Math.min(urls.length, 2);
 
   return (
@@ -53,6 +54,7 @@ function StagePhotos({ loan, viewerId, stage }: StageProps) {
         urls={urls}
         label={`${STAGE_LABELS[stage]} photo`}
         photoClassName={`grow basis-2/5 ${PHOTO_HEIGHT_CLASSES[columnCount]}`}
+        isFullSize={columnCount === 1 && !isConfirmed}
       />
       <View accessible>
         <Text variant="caption" color="muted" numberOfLines={1}>
@@ -63,7 +65,7 @@ function StagePhotos({ loan, viewerId, stage }: StageProps) {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-1.5">
-        {loan[`${stage}ConfirmedBy`].length === loan.participantIds.length ? (
+        {isConfirmed ? (
           <Pill label="Confirmed" tone="success" icon="checkmark-done" />
         ) : (
           <Pill label="Unconfirmed" />

@@ -75,13 +75,9 @@ export function useOpenLoansForTool(toolId: string): QueryResult<Loan[]> {
   return { ...result, data };
 }
 
-/** How many loans in each role wait for the member's answer or have unread messages. */
-export function useAttentionCounts(): Record<LoanRole, number> {
-  const { uid } = useSession();
-  return {
-    lender: useLiveQuery(createAttentionLoansQuery(uid, "lender")).data?.length ?? 0,
-    borrower: useLiveQuery(createAttentionLoansQuery(uid, "borrower")).data?.length ?? 0,
-  };
+/** The first few loans that wait for the member's answer or have unread messages. */
+export function useAttentionLoans(role?: LoanRole): Loan[] {
+  return useLiveQuery(createAttentionLoansQuery(useSession().uid, role)).data ?? [];
 }
 
 /** Keeps the loans that await a handoff in the offline cache, whichever screens were opened. */

@@ -12,6 +12,7 @@ import { z } from "zod";
 
 import { getLoanPath } from "@domain/common/paths";
 import {
+  loanRoleSchema,
   loanSchema,
   OPEN_LOAN_STATES,
   type Loan,
@@ -54,10 +55,11 @@ export function createRoleLoansQuery(
   ]);
 }
 
-/** The loans in which `uid` owes an answer or has unread messages. */
-export function createAttentionLoansQuery(uid: string, role: LoanRole) {
-  return createLoanListQuery(`${role}/attention`, SHORT_LIST_MAX_COUNT, [
-    where(`${role}Id`, "==", uid),
+/** The loans in which `uid` owes an answer or has unread messages, in `role` or in either role. */
+export function createAttentionLoansQuery(uid: string, role?: LoanRole) {
+  const roles = role ? [role] : loanRoleSchema.options;
+  return createLoanListQuery(`${roles.join()}/attention`, SHORT_LIST_MAX_COUNT, [
+    or(...roles.map((name) => where(`${name}Id`, "==", uid))),
     or(where("awaitedIds", "array-contains", uid), where("unreadBy", "array-contains", uid)),
   ]);
 }
