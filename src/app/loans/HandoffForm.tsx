@@ -1,9 +1,13 @@
+import { attempt } from "es-toolkit";
 import { useEffect } from "react";
 import { useController } from "react-hook-form";
 
+import type { DomainError } from "@domain/common/errors";
 import { LIMITS } from "@domain/limits";
 import { handoffFormSchema } from "@domain/loans/commands";
-import type { Loan } from "@domain/loans/loan";
+import { getOtherParty, type Loan } from "@domain/loans/loan";
+import { requireTransition } from "@domain/loans/stateMachine";
+import { STAGE_ACTIONS } from "@domain/loans/transitions";
 
 import { ConditionRecord } from "@/components/loans/ConditionRecord";
 import { PartsChecklist } from "@/components/loans/PartsChecklist";
@@ -21,33 +25,43 @@ import { handoffFieldsSchema, type HandoffTarget } from "@/types/handoff";
 
 import { useAppNavigation } from "../navigation/stack";
 
-function getInstructions(
-  loan: Loan,
-  { stage, mode }: HandoffTarget,
-  otherParty: { id: string; name: string },
-) {
+function getFormTexts(loan: Loan, { stage, mode }: HandoffTarget, viewerId: string) {
+  const otherParty = getOtherParty(loan, viewerId);
   if (mode === "objection") {
     return {
       title: "Add your side to the record",
       message: `The ${stage} still completes. Your note and any photos are kept next to the ones that ${otherParty.name} took.`,
+      submitLabel: "Confirm with a problem",
     };
   }
-  const isReplacing = loan[`${stage}Record`]?.recordedBy === otherParty.id;
+  if (loan[`${stage}Record`]?.recordedBy === otherParty.id) {
+    return {
+      title: `${otherParty.name} already took photos`,
+      message:
+        "Go back to confirm them, or send yours to be confirmed instead. Both sets stay on the record.",
+      submitLabel: "Send mine instead",
+    };
+  }
   return {
     title: `Take 1 to ${LIMITS.handoffPhotoMaxCount} photos of the tool`,
-    message: isReplacing
-      ? `They replace the ones that ${otherParty.name} took. To confirm those instead, go back.`
-      : `Show any wear or damage. ${otherParty.name} confirms them next.`,
+    message: `Show any wear or damage. ${otherParty.name} confirms them next.`,
+    submitLabel: `Confirm ${stage}`,
   };
 }
 
 export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarget }) {
   const navigation = useAppNavigation();
-  const { uid, otherParty } = useLoanViewer(loan);
+  const { uid, now } = useLoanViewer(loan);
   const { photoDraft, storedFields, storeFields, clearDraft } = useHandoffDraft(target);
   const submitHandoff = useSubmitHandoff(loan, target);
   const progress = useHandoffUploadProgress(loan.id);
   const isObjection = target.mode === "objection";
+  const { title, message, submitLabel } = getFormTexts(loan, target, uid);
+  // The loan can be cancelled, or the handoff completed, while the form is open.
+  const action = STAGE_ACTIONS[target.stage][isObjection ? "confirm" : "record"];
+  const [stateError] = attempt<unknown, DomainError>(() =>
+    requireTransition(loan, action, uid, now),
+  );
 
   const { control, subscribe, clearErrors, submit, submitError, isSubmitting } = useSchemaForm({
     schema: handoffFormSchema,
@@ -79,6 +93,7 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
   );
   useEffect(() => clearErrors("root"), [clearErrors, photoDraft.photos]);
 
+  const closedMessage = isSubmitting ? undefined : stateError?.message;
   const noteField = (
     <FormField
       control={control}
@@ -94,14 +109,14 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
     <Screen
       contentClassName="gap-4 p-4"
       action={{
-        label: isObjection ? "Confirm with a problem" : `Confirm ${target.stage}`,
+        label: submitLabel,
         isLoading: isSubmitting,
-        isDisabled: photoDraft.isPicking,
+        isDisabled: photoDraft.isPicking || closedMessage !== undefined,
         onPress: submit,
       }}
-      error={submitError}
+      error={closedMessage ?? submitError}
     >
-      <Banner icon="camera" {...getInstructions(loan, target, otherParty)} />
+      <Banner icon="camera" title={title} message={message} />
       {isObjection && noteField}
       <PhotoGrid
         draft={photoDraft}

@@ -49,6 +49,8 @@ export function LoanOptions({ loan, viewer, openOverlay }: LoanActionProps) {
   const needsLocation = canPlan && stage === "pickup" && !hasDirections;
   const hasUpcomingDate = canPlan && (loan.meeting?.isAccepted || !isLoanOverdue(loan, now));
   const canReplacePhotos = !hasWaitingHandoff && getUnconfirmedRecord(loan) !== null;
+  const isReturnRecorded = stage === "return" && (hasWaitingHandoff || loan.returnRecord !== null);
+  const canExtend = actions.has("requestExtension") && !isReturnRecorded;
   const canCancel = actions.has("cancel") && !actions.has("decline");
 
   const rows = compact<OptionRow | false>([
@@ -77,7 +79,7 @@ export function LoanOptions({ loan, viewer, openOverlay }: LoanActionProps) {
       title: "Take new photos",
       onPress: () => navigation.navigate("Handoff", { loanId: loan.id, stage, mode: "record" }),
     },
-    actions.has("requestExtension") && {
+    canExtend && {
       icon: "hourglass-outline",
       title: "Ask for more time",
       onPress: () => openOverlay("requestExtension"),

@@ -1,4 +1,3 @@
-import { capitalize } from "es-toolkit";
 import { View } from "react-native";
 
 import { getUnreadCount } from "@domain/chat/conversation";
@@ -7,7 +6,6 @@ import type { Loan } from "@domain/loans/loan";
 import { TrustSummary } from "@/components/loans/TrustSummary";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { RatingLabel } from "@/components/ui/RatingLabel";
 import { Text } from "@/components/ui/Text";
 import { useMember } from "@/hooks/account/useMember";
@@ -25,15 +23,10 @@ export function OtherPartyCard({ loan, viewer }: { loan: Loan; viewer: LoanViewe
   const unreadCount = getUnreadCount(loan, uid);
 
   return (
-    <Card>
+    <View className="gap-3">
       <View className="flex-row items-center gap-2">
         <MemberLink memberId={otherParty.id} name={otherParty.name}>
-          <View className="flex-row flex-wrap gap-x-2">
-            <Text variant="caption" color="muted">
-              {capitalize(otherParty.role)}
-            </Text>
-            {member && <RatingLabel average={member.ratingAvg} count={member.ratingCount} />}
-          </View>
+          {member && <RatingLabel average={member.ratingAvg} count={member.ratingCount} />}
         </MemberLink>
         <View>
           <Button
@@ -51,6 +44,6 @@ export function OtherPartyCard({ loan, viewer }: { loan: Loan; viewer: LoanViewe
       </View>
       {isIncomingRequest && loan.message !== "" && <Text>“{loan.message}”</Text>}
       {isIncomingRequest && member && <TrustSummary member={member} />}
-    </Card>
+    </View>
   );
 }

@@ -1,7 +1,12 @@
 import { useState } from "react";
 
 import type { ParsedCommandInput } from "@domain/commands";
-import { countDaysBetween, formatDateRange, type DateRange } from "@domain/common/dates";
+import {
+  countDaysBetween,
+  formatDateRange,
+  type DateRange,
+  type LocalDate,
+} from "@domain/common/dates";
 import { getToolPath } from "@domain/common/paths";
 import { formatCount } from "@domain/common/text";
 import { LIMITS } from "@domain/limits";
@@ -14,6 +19,7 @@ import {
   TOOL_UNAVAILABLE_MESSAGE,
 } from "@domain/loans/availability";
 import { loanCommands } from "@domain/loans/commands";
+import { getMaxEndDate } from "@domain/loans/scheduling";
 import type { Tool } from "@domain/tools/tool";
 
 import { FreeDateChips } from "@/components/loans/FreeDateChips";
@@ -73,6 +79,14 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
     form.setValue("endDate", nextDates?.endDate ?? "", { shouldValidate: true });
   }
 
+  /** A press that makes an overlong range short enough keeps its start date. */
+  function selectDate(date: LocalDate) {
+    const { startDate = date, endDate = date } = selection;
+    const maxEndDate = getMaxEndDate(startDate);
+    const isShortening = endDate > maxEndDate && date <= maxEndDate;
+    changeSelection(selectRangeDate(isShortening ? { startDate } : selection, date));
+  }
+
   const dates = completeRange(selection);
   const unavailableRanges = getUnavailableRanges(tool, now);
   const hasOverlap = dates !== null && !isRangeFree(unavailableRanges, dates);
@@ -109,7 +123,7 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
       }
     >
       <ToolSummary name={tool.name} photoUrl={tool.photoUrls[0]}>
-        <Text variant="small" color="muted" numberOfLines={1}>
+        <Text variant="small" color="muted" numberOfLines={2}>
           From {tool.ownerName}
         </Text>
         <RatingLabel average={tool.ownerRatingAvg} count={tool.ownerRatingCount} />
@@ -118,7 +132,7 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
         {...getStartDateBounds(tool.timeZone, now)}
         unavailableRanges={unavailableRanges}
         selection={selection}
-        onPressDate={(date) => changeSelection(selectRangeDate(selection, date))}
+        onPressDate={selectDate}
       />
       <Text variant="caption" color="muted" className="-mt-2">
         Keep it for up to {LIMITS.loanMaxDays} days.
@@ -129,6 +143,7 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
         name="message"
         label="Message"
         placeholder="Say hello, and what you're working on."
+        hint="Optional, but a few words go a long way."
         characterLimit={LIMITS.loanMessageMaxLength}
         multiline
       />

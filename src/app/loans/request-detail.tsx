@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { formatDateRange, formatLocalDate } from "@domain/common/dates";
+import { createLink } from "@domain/common/links";
 import { getUnconfirmedRecord } from "@domain/loans/handoff";
 import { OPEN_LOAN_STATES, type Loan } from "@domain/loans/loan";
 import { describeNextStep, getLoanStatus } from "@domain/loans/status";
@@ -13,12 +14,14 @@ import { LoanStatusPill } from "@/components/loans/LoanStatusPill";
 import { LoanTimeline } from "@/components/loans/LoanTimeline";
 import { NextStepCard } from "@/components/loans/NextStepCard";
 import { ToolSummary } from "@/components/tools/ToolSummary";
+import { AfterFirstFrame } from "@/components/ui/AfterFirstFrame";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useLoanViewer } from "@/hooks/loans/useLoanViewer";
 import { useUnsentHandoffs } from "@/hooks/loans/useUnsentLoanItems";
+import { useMarkLinkedNoticesRead } from "@/hooks/notices/useNotices";
 
 import { PushPermissionPrompt } from "../chat/PushPermissionPrompt";
 import { useAppNavigation, type ScreenProps } from "../navigation/stack";
@@ -41,7 +44,10 @@ function LoanDetail({ loan }: { loan: Loan }) {
   const { uid, now, role, otherParty, hasWaitingHandoff } = viewer;
   const nextStep = describeNextStep(loan, uid, now);
   const isAwaitingConfirmation = getUnconfirmedRecord(loan) !== null;
+  // Each of these reorders the content. A new key resets the scroll offset, to show the next step.
+  const layoutKey = [loan.state, isAwaitingConfirmation, hasWaitingHandoff].join();
 
+  useMarkLinkedNoticesRead(createLink("loan", loan.id));
   // iOS has no live regions.
   useEffect(() => {
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(nextStep.title);
@@ -57,8 +63,7 @@ function LoanDetail({ loan }: { loan: Loan }) {
 
   return (
     <>
-      {/* A new state reorders the content. The key resets the scroll offset to show the next step. */}
-      <Screen key={loan.state} footer={footer}>
+      <Screen key={layoutKey} footer={footer}>
         <ToolSummary
           name={loan.toolName}
           photoUrl={loan.toolPhotoUrl}
@@ -89,11 +94,13 @@ function LoanDetail({ loan }: { loan: Loan }) {
         {isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
         <OtherPartyCard loan={loan} viewer={viewer} />
         <LoanOptions {...actionProps} />
-        {OPEN_LOAN_STATES.includes(loan.state) && (
-          <PushPermissionPrompt reason="Hear right away when it's your turn." />
-        )}
-        {!isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
-        <LoanTimeline loan={loan} viewerId={uid} />
+        <AfterFirstFrame>
+          {OPEN_LOAN_STATES.includes(loan.state) && (
+            <PushPermissionPrompt reason="Hear right away when it's your turn." />
+          )}
+          {!isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
+          <LoanTimeline loan={loan} viewerId={uid} />
+        </AfterFirstFrame>
       </Screen>
       {overlay && <LoanOverlay loan={loan} command={overlay} onClose={() => setOverlay(null)} />}
     </>

@@ -12,9 +12,8 @@ import { QueryList } from "@/components/ui/QueryList";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { GUTTER } from "@/constants/theme";
-import { useAttentionLoans, useRoleLoans } from "@/hooks/loans/useLoans";
+import { useAttentionCount, useRoleLoans } from "@/hooks/loans/useLoans";
 import { useUnsentRequests } from "@/hooks/loans/useUnsentLoanItems";
-import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useNow } from "@/hooks/useNow";
 
 import { BrowseToolsButton } from "../discovery/BrowseToolsButton";
@@ -80,20 +79,12 @@ function NoRequests({ isIncoming }: { isIncoming: boolean }) {
   );
 }
 
-/** "outgoing" if, when the caller mounts, the tab's badge counts only outgoing loans. */
-function useInitialDirection() {
-  const { member } = useCurrentMember();
-  const loans = useAttentionLoans();
-  const [isOutgoing] = useState(
-    loans.length > 0 && loans.every(({ borrowerId }) => borrowerId === member.id),
-  );
-  return isOutgoing ? "outgoing" : "incoming";
-}
-
 export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, "Requests">) {
-  const incomingCount = useAttentionLoans("lender").length;
-  const outgoingCount = useAttentionLoans("borrower").length;
-  const initialDirection = useInitialDirection();
+  const incomingCount = useAttentionCount("lender");
+  const outgoingCount = useAttentionCount("borrower");
+  const [initialDirection] = useState<"incoming" | "outgoing">(
+    incomingCount === 0 && outgoingCount > 0 ? "outgoing" : "incoming",
+  );
   const direction = route.params?.direction ?? initialDirection;
   const isIncoming = direction === "incoming";
   const now = useNow();

@@ -1,10 +1,10 @@
-import { difference } from "es-toolkit";
+import { capitalize, compact, difference } from "es-toolkit";
 import { View } from "react-native";
 
-import { formatInTimeZone } from "@domain/common/dates";
 import {
   getPartyLabel,
   handoffStageSchema,
+  type HandoffRecord,
   type HandoffStage,
   type Loan,
 } from "@domain/loans/loan";
@@ -15,8 +15,8 @@ import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
+import { formatEventTime } from "./formatEventTime";
 
-const STAGE_LABELS = { pickup: "Pickup", return: "Return" };
 /** By the number of photos across the card. */
 const PHOTO_HEIGHT_CLASSES: Record<number, string> = { 1: "h-56", 2: "h-32", 4: "h-20" };
 
@@ -25,11 +25,7 @@ interface ConditionRecordProps {
   viewerId: string;
 }
 
-type StageProps = ConditionRecordProps & { stage: HandoffStage };
-
-function formatRecordTime(instant: Date, loan: Loan): string {
-  return formatInTimeZone(instant, loan.timeZone, "MMM d, h:mm a");
-}
+type StageProps = ConditionRecordProps & { stage: HandoffStage; record: HandoffRecord };
 
 function MissingParts({ parts }: { parts: string[] }) {
   if (parts.length === 0) return null;
@@ -40,102 +36,112 @@ function MissingParts({ parts }: { parts: string[] }) {
   );
 }
 
-function StagePhotos({ loan, viewerId, stage }: StageProps) {
-  const record = loan[`${stage}Record`];
-  if (!record) return null;
+function isStageConfirmed(loan: Loan, stage: HandoffStage): boolean {
+  return loan[`${stage}ConfirmedBy`].length === loan.participantIds.length;
+}
+
+function StagePhotos({ loan, stage }: StageProps) {
   const urls = loan[`${stage}Photos`];
-  const isConfirmed = loan[`${stage}ConfirmedBy`].length === loan.participantIds.length;
   const columnCount = (loan.returnRecord ? 2 : 1) * Math.min(urls.length, 2);
 
   return (
     <View className="flex-1 gap-2">
-      <Text variant="label">{STAGE_LABELS[stage]}</Text>
+      {loan.returnRecord && <Text variant="label">{capitalize(stage)}</Text>}
       <PhotoStrip
         urls={urls}
-        label={`${STAGE_LABELS[stage]} photo`}
+        label={`${capitalize(stage)} photo`}
         photoClassName={`grow basis-2/5 ${PHOTO_HEIGHT_CLASSES[columnCount]}`}
-        isFullSize={columnCount === 1 && !isConfirmed}
+        isFullSize={columnCount === 1 && !isStageConfirmed(loan, stage)}
       />
-      <View accessible>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {getPartyLabel(loan, record.recordedBy, viewerId)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {formatRecordTime(record.recordedAt, loan)}
-        </Text>
-      </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        {isConfirmed ? (
-          <Pill label="Confirmed" tone="success" icon="checkmark-done" />
-        ) : (
-          <Pill label="Unconfirmed" />
-        )}
-        {record.hasProblem && <Pill label="Problem" tone="warning" icon="warning-outline" />}
-      </View>
     </View>
   );
 }
 
-function StageNotes({ loan, stage }: StageProps) {
-  const record = loan[`${stage}Record`];
+function StageDetails({ loan, viewerId, stage, record }: StageProps) {
   const note = loan[`${stage}Note`];
-  if (!record || (note === "" && loan.toolParts.length === 0)) return null;
+  const author = getPartyLabel(loan, record.recordedBy, viewerId);
   const presentParts = difference(loan.toolParts, record.missingParts);
 
   return (
-    <View className="gap-1 border-t border-border pt-3">
-      <Text variant="label">At {stage}</Text>
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Text variant="label" className="grow">
+          At {stage}
+        </Text>
+        {record.hasProblem && <Pill label="Problem" tone="warning" icon="warning-outline" />}
+        {isStageConfirmed(loan, stage) ? (
+          <Pill label="Confirmed" tone="success" icon="checkmark-done" />
+        ) : (
+          <Pill label="Unconfirmed" />
+        )}
+      </View>
       {note !== "" && <Text variant="small">{note}</Text>}
+      <MissingParts parts={record.missingParts} />
       {presentParts.length > 0 && (
         <Text variant="small" color="muted">
           Checked: {presentParts.join(", ")}
         </Text>
       )}
-      <MissingParts parts={record.missingParts} />
+      <Text variant="caption" color="muted">
+        {author} · {formatEventTime(record.recordedAt, loan.timeZone)}
+      </Text>
     </View>
   );
 }
 
-function StageObjection({ loan, viewerId, stage }: StageProps) {
-  const objection = loan[`${stage}Record`]?.objection;
-  if (!objection) return null;
-  const author = getPartyLabel(loan, objection.authorId, viewerId);
+/** The other party's replaced record of a handoff, and their objection to its current one. */
+function StageStatements({ loan, viewerId, stage, record }: StageProps) {
+  const { replacedRecord, objection } = record;
+  const statements = compact([
+    replacedRecord && { ...replacedRecord, photoLabel: `Earlier ${stage} photo` },
+    objection && {
+      ...objection,
+      hasProblem: true,
+      photoLabel: `${capitalize(stage)} problem photo`,
+    },
+  ]);
 
-  return (
-    <Banner
-      tone="warning"
-      icon="warning"
-      title={`${author} noted a problem at ${stage}`}
-      message={objection.note}
-    >
-      <MissingParts parts={objection.missingParts} />
-      {objection.photoUrls.length > 0 && (
-        <PhotoStrip urls={objection.photoUrls} label={`${STAGE_LABELS[stage]} problem photo`} />
-      )}
-      <Text variant="caption">{formatRecordTime(objection.createdAt, loan)}</Text>
-    </Banner>
-  );
+  return statements.map((statement) => {
+    const { hasProblem, photoUrls, photoLabel } = statement;
+    const author = getPartyLabel(loan, statement.authorId, viewerId);
+    return (
+      <Banner
+        key={photoLabel}
+        tone={hasProblem ? "warning" : "neutral"}
+        icon={hasProblem ? "warning" : "camera"}
+        title={`${author} ${hasProblem ? "noted a problem" : "also took photos"} at ${stage}`}
+      >
+        {statement.note !== "" && <Text variant="small">{statement.note}</Text>}
+        <MissingParts parts={statement.missingParts} />
+        {photoUrls.length > 0 && <PhotoStrip urls={photoUrls} label={photoLabel} />}
+        <Text variant="caption">{formatEventTime(statement.createdAt, loan.timeZone)}</Text>
+      </Banner>
+    );
+  });
 }
 
 /** The pickup record beside the return record. Renders nothing before the first photos. */
-export function ConditionRecord(props: ConditionRecordProps) {
-  if (!props.loan.pickupRecord) return null;
-  const stages = handoffStageSchema.options;
+export function ConditionRecord({ loan, viewerId }: ConditionRecordProps) {
+  const stages = handoffStageSchema.options.flatMap((stage) => {
+    const record = loan[`${stage}Record`];
+    return record ? [{ loan, viewerId, stage, record }] : [];
+  });
+  if (stages.length === 0) return null;
 
   return (
     <Section title="Condition">
       <Card>
         <View className="flex-row gap-3">
-          {stages.map((stage) => (
-            <StagePhotos key={stage} stage={stage} {...props} />
+          {stages.map((props) => (
+            <StagePhotos key={props.stage} {...props} />
           ))}
         </View>
-        {stages.map((stage) => (
-          <StageNotes key={stage} stage={stage} {...props} />
+        {stages.map((props) => (
+          <StageDetails key={props.stage} {...props} />
         ))}
       </Card>
-      {stages.map((stage) => (
-        <StageObjection key={stage} stage={stage} {...props} />
+      {stages.map((props) => (
+        <StageStatements key={props.stage} {...props} />
       ))}
     </Section>
   );

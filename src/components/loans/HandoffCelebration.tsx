@@ -21,7 +21,7 @@ export function HandoffCelebration({ loan, now }: { loan: Loan; now: Date }) {
   if (differenceInSeconds(now, event.createdAt) >= CELEBRATION_SECONDS) return null;
 
   return (
-    <View className="-mt-3 items-center">
+    <View className="items-center">
       <Celebration name="handoffComplete" size={112} />
       <Text role="heading" variant="bar" className="text-center">
         {TITLES[event.type]}

@@ -1,18 +1,15 @@
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 
-import { formatDateTime } from "@domain/common/dates";
 import { describeLoanEvent } from "@domain/loans/events";
 import type { Loan } from "@domain/loans/loan";
 
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
+import { formatEventTime } from "./formatEventTime";
 
 /** The loan's events, newest first. */
 export function LoanTimeline({ loan, viewerId }: { loan: Loan; viewerId: string }) {
-  // The timeline ends a long screen, so the first frame does not wait for it.
-  const deferredEvents = useDeferredValue(loan.events, []);
-  const events = [...deferredEvents].reverse();
+  const events = [...loan.events].reverse();
 
   return (
     <Section title="Timeline">
@@ -29,7 +26,7 @@ export function LoanTimeline({ loan, viewerId }: { loan: Loan; viewerId: string 
               <Text variant="label">{describeLoanEvent(loan, event, viewerId)}</Text>
               {event.detail !== "" && <Text variant="small">{event.detail}</Text>}
               <Text variant="caption" color="muted">
-                {formatDateTime(event.createdAt, loan.timeZone)}
+                {formatEventTime(event.createdAt, loan.timeZone)}
               </Text>
             </View>
           </View>

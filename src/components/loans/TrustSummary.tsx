@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import { compact } from "es-toolkit";
 import { View } from "react-native";
 
 import type { Member } from "@domain/members/member";
@@ -11,14 +12,11 @@ export function TrustSummary({ member }: { member: Member }) {
   return (
     <View className="gap-2">
       <StatRow
-        stats={[
+        stats={compact([
           { value: member.lentCount, label: "Lent" },
           { value: member.borrowedCount, label: "Borrowed" },
-          {
-            value: member.borrowedCount > 0 ? member.onTimeReturnCount : "–",
-            label: "Back on time",
-          },
-        ]}
+          member.borrowedCount > 0 && { value: member.onTimeReturnCount, label: "Back on time" },
+        ])}
       />
       <Text variant="caption" color="muted" className="text-center">
         Member since {format(member.createdAt, "MMMM yyyy")}

@@ -14,6 +14,7 @@ import {
   createRoleLoansQuery,
   findCachedLoan,
   readCachedLoans,
+  SHORT_LIST_MAX_COUNT,
 } from "@/services/loans/loanQueries";
 import type { PagedQueryResult, QueryResult } from "@/types/data";
 
@@ -76,8 +77,17 @@ export function useOpenLoansForTool(toolId: string): QueryResult<Loan[]> {
 }
 
 /** The first few loans that wait for the member's answer or have unread messages. */
-export function useAttentionLoans(role?: LoanRole): Loan[] {
-  return useLiveQuery(createAttentionLoansQuery(useSession().uid, role)).data ?? [];
+export function useAttentionLoans(): Loan[] {
+  return useLiveQuery(createAttentionLoansQuery(useSession().uid)).data ?? [];
+}
+
+/** The number of such loans in `role`. It needs its own query only when the shared list is full. */
+export function useAttentionCount(role: LoanRole): number {
+  const { uid } = useSession();
+  const loans = useAttentionLoans();
+  const isListFull = loans.length === SHORT_LIST_MAX_COUNT;
+  const roleLoans = useLiveQuery(isListFull ? createAttentionLoansQuery(uid, role) : null).data;
+  return (roleLoans ?? loans.filter((loan) => loan[`${role}Id`] === uid)).length;
 }
 
 /** Keeps the loans that await a handoff in the offline cache, whichever screens were opened. */

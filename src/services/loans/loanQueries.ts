@@ -26,7 +26,7 @@ import type { OfflineCache } from "../core/offlineCache";
 
 const LIST_KEY_PREFIX = "loanLists/";
 /** A badge shows any larger count as "9+". */
-const SHORT_LIST_MAX_COUNT = 10;
+export const SHORT_LIST_MAX_COUNT = 10;
 
 /** Most recently changed first. */
 function createLoanListQuery(key: string, maxCount: number, filters: QueryFilterConstraint[]) {

@@ -3,7 +3,7 @@ import { formatDateRange } from "@domain/common/dates";
 import { PUSH_OUTBOX_COLLECTION } from "../../../dev/functions/adapters";
 import { expect, getButton, getField, getText, test } from "../../support/browser";
 import { writeMessage } from "../../support/chat";
-import { createBorrower, createLoan, recordHandoff } from "../../support/loans";
+import { createBorrower, createLoan } from "../../support/loans";
 import { createMember } from "../../support/members";
 import { createTool } from "../../support/tools";
 import {
@@ -145,29 +145,6 @@ test("an unread message marks its loan in Requests until it is read", async ({
   await getButton(page, "Back").click();
 
   await expect(getButton(page, "Chat")).toBeVisible();
-});
-
-test("Requests opens on Outgoing when only a borrowed tool needs an answer", async ({
-  server,
-  openApp,
-}) => {
-  const loan = await createLoan(server, { state: "returned" });
-  const page = await openApp(loan.borrower);
-
-  await page.getByRole("tab", { name: "Requests, 1 waiting for you" }).click();
-
-  await expectStatus(page, "Your turn");
-});
-
-test("confirming a handoff brings its result into view", async ({ server, openApp }) => {
-  const loan = await createLoan(server, { state: "approved" });
-  await recordHandoff(server, loan, loan.lender, "pickup");
-  const page = await openLoan(openApp, loan, loan.borrower);
-  await getText(page, "You asked to borrow").scrollIntoViewIfNeeded();
-
-  await getButton(page, "Confirm pickup").click();
-
-  await expect(getText(page, "Pickup complete")).toBeInViewport();
 });
 
 test("a declined request shows the lender's reason", async ({ server, openApp }) => {

@@ -55,12 +55,12 @@ export async function createSampleTool(server, owner, kind, { variants = [0], ..
   return { ...(await createTool(server, owner, { ...TOOLS[kind], photoUrls, ...fields })), kind };
 }
 
-/** The lender records `stage`. Resolves to the input with which the borrower can confirm it. */
+/** Records `stage`, by default as the lender. Resolves to the input that confirms it. */
 export async function recordSampleHandoff(server, loan, stage, overrides = {}) {
-  const { variants = [stage === "pickup" ? 1 : 2], ...fields } = overrides;
+  const { variants = [stage === "pickup" ? 1 : 2], recorder = loan.lender, ...fields } = overrides;
   const pictures = { kind: loan.tool.kind, variants, loanId: loan.id };
-  const photoUrls = await uploadPictures(server, loan.lender, pictures);
-  await recordHandoff(server, loan, loan.lender, stage, { photoUrls, ...fields });
+  const photoUrls = await uploadPictures(server, recorder, pictures);
+  await recordHandoff(server, loan, recorder, stage, { photoUrls, ...fields });
   return { loanId: loan.id, stage, photoUrls };
 }
 

@@ -26,6 +26,8 @@ export async function arrangeHandoffData(baseServer) {
   const reason = "Sorry, I need it myself that weekend.";
   await server.runCommand(neighbor, "declineLoan", { loanId: declined.id, reason });
   const unconfirmed = await createLoan(server, { ...borrowing, state: "approved" });
+  const replacedRecord = { recorder: member, variants: [2], note: "The case has a small dent." };
+  await recordSampleHandoff(server, unconfirmed, "pickup", replacedRecord);
   await recordSampleHandoff(server, unconfirmed, "pickup", { variants: [0, 1] });
 
   const lending = { lender: member, borrower: neighbor, tool: ownTool };

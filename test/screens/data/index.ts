@@ -6,6 +6,7 @@ import { getEmulatorServer } from "../../support/emulatorServer";
 import { reserveNeighborhood } from "../../support/neighborhoods";
 import { arrangeEverydayData } from "./everyday";
 import { createResident } from "./fixtures";
+import { arrangeHandoffData } from "./handoffs";
 import { arrangeLongestData } from "./longest";
 
 async function arrangeNewcomer(server) {
@@ -23,6 +24,7 @@ const ARRANGERS = {
   newcomer: arrangeNewcomer,
   suspended: arrangeSuspendedMember,
   everyday: arrangeEverydayData,
+  handoff: arrangeHandoffData,
   longest: arrangeLongestData,
 };
 

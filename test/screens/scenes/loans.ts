@@ -74,6 +74,11 @@ export const HANDOFF_SCENES = {
     expected: "Not available for these dates",
   },
   extensionRequest: { route: "RequestDetail", link: "extendedLoan", expected: "Approve" },
+  replacedPhotos: {
+    route: "RequestDetail",
+    link: "unconfirmedLoan",
+    expected: "Earlier pickup photo 1",
+  },
   complete: {
     route: "RequestDetail",
     link: "unconfirmedLoan",

@@ -30,7 +30,7 @@ export const LONGEST_SCENES = {
   deleteDialog: { route: "Garage", link: "/garage", steps: ["Delete"], expected: "Cancel" },
   editTool: { route: "ToolEditor", link: "/garage", steps: ["Edit"], expected: "Reorder" },
   incoming: { route: "Requests", link: "/requests", expected: UNBROKEN_TOOL_NAME },
-  requested: { route: "RequestDetail", link: "requestedLoan", expected: "Back on time" },
+  requested: { route: "RequestDetail", link: "requestedLoan", expected: "Borrowed" },
   disputed: { route: "RequestDetail", link: "disputedLoan", expected: "All done" },
   messages: { route: "Messages", link: "/messages", expected: UNBROKEN_NAME },
   chat: {
