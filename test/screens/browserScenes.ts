@@ -20,7 +20,7 @@ const NETWORK_CONDITIONS = {
   stalled: (page) => page.route(/Firestore\/Listen|:runAggregationQuery/, noop),
   offline: (page) => setOffline(page, true),
   failing(page) {
-    allowConsoleError(page, /status of 500|Non-fatal crash/);
+    allowConsoleError(page, /status of 500|Non-fatal crash|Injected render error/);
     return page.route(/:runAggregationQuery/, (route) => route.fulfill({ status: 500, json: {} }));
   },
 };
@@ -94,6 +94,7 @@ export async function visitScenes(openApp, group, visitScene, contextOptions = {
 
   for (const [sceneName, scene] of Object.entries(group.scenes)) {
     await test.step(sceneName, async () => {
+      await scene.arrange?.(page);
       await followLink(page, getScenePath(scene, links));
       await runSteps(page, scene.steps);
       await expect(getElement(page, scene.expected)).toBeVisible();

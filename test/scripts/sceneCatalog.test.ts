@@ -17,5 +17,5 @@ test("every route has a scene", () => {
   const scenes = SCENE_GROUPS.flatMap((group) => Object.values(group.scenes));
   const screenRouteNames = readRouteNames().filter((name) => name !== "Tabs");
 
-  expect(new Set(scenes.map(({ route }) => route))).toEqual(new Set(screenRouteNames));
+  expect(new Set(scenes.flatMap(({ route }) => route ?? []))).toEqual(new Set(screenRouteNames));
 });

@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { formatCount } from "@domain/common/text";
@@ -20,13 +21,14 @@ function getBannerText(itemCount: number, rejectedCount: number): string {
 /** A quiet strip that shows while the phone is offline or an outbox item was rejected. */
 export function ConnectionBanner() {
   const navigation = useAppNavigation();
+  const route = useRoute();
   const isOnline = useIsOnline();
   const items = useOutboxState("items");
   const rejectedCount = items.filter((item) => item.rejection !== null).length;
   if (isOnline && rejectedCount === 0) return null;
 
   const { backgroundClass, color } = rejectedCount > 0 ? TONES.danger : TONES.neutral;
-  const className = `flex-row items-center justify-center gap-2 px-4 py-1.5 ${backgroundClass}`;
+  const className = `flex-row items-center justify-center gap-2 px-2 py-1.5 ${backgroundClass}`;
   const content = (
     <>
       <Icon
@@ -40,7 +42,9 @@ export function ConnectionBanner() {
     </>
   );
 
-  if (items.length === 0) return <View className={className}>{content}</View>;
+  if (items.length === 0 || route.name === "Outbox") {
+    return <View className={className}>{content}</View>;
+  }
   return (
     <Touchable onPress={() => navigation.navigate("Outbox")} className={className}>
       {content}

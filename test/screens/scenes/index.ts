@@ -6,8 +6,10 @@ import { FAILURE_SCENES, LOADING_SCENES, OFFLINE_SCENES } from "./network";
 import { DISCOVERY_SCENES, TOOL_SCENES } from "./tools";
 
 export interface Scene {
-  /** The navigator's name for the screen that the scene ends on. */
-  route: string;
+  /** The navigator's name for the screen that the scene ends on, if it is in the navigator. */
+  route?: string;
+  /** Prepares the browser page before the link is followed. Only for groups with a `network`. */
+  arrange?: (page) => Promise<unknown>;
   /** A path that starts with a slash, or a key of the viewer's `links`. */
   link: string;
   /**

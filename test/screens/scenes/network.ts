@@ -1,3 +1,5 @@
+import { injectRenderError, restartWithoutCache, restartWithRejectedItems } from "../browserFaults";
+
 export const LOADING_SCENES = {
   home: { route: "Home", link: "/", steps: ["Other"], expected: "Loading" },
   garage: { route: "Garage", link: "/garage", expected: "Loading" },
@@ -5,6 +7,7 @@ export const LOADING_SCENES = {
   loan: { route: "RequestDetail", link: "/loans/uncached", expected: "Loading" },
   neighborProfile: { route: "Member", link: "neighbor", expected: "Loading" },
   notifications: { route: "Notifications", link: "/notifications", expected: "Loading" },
+  startup: { arrange: restartWithoutCache, link: "/", expected: "Loading" },
 };
 
 export const FAILURE_SCENES = {
@@ -15,6 +18,7 @@ export const FAILURE_SCENES = {
     steps: [["Search tools", "saw"]],
     expected: "That didn't load",
   },
+  recovery: { arrange: injectRenderError, link: "/search", expected: "Something broke" },
 };
 
 export const OFFLINE_SCENES = {
@@ -50,4 +54,32 @@ export const OFFLINE_SCENES = {
     steps: ["Sign out"],
     expected: "Sign out anyway",
   },
+  deletePhotosDialog: {
+    route: "Outbox",
+    link: "activeLoan",
+    steps: [
+      "Record return",
+      { button: "Take photo", picture: "drill" },
+      "Confirm return",
+      "Offline · 3 items to send",
+      "Don't send",
+    ],
+    expected: "Delete these photos?",
+    exitSteps: ["Delete photos"],
+  },
+  rejectedItems: {
+    route: "Outbox",
+    arrange: restartWithRejectedItems,
+    link: "/",
+    steps: ["2 items couldn't be sent"],
+    expected: "Not sent",
+    exitSteps: ["Discard"],
+  },
+  emptyOutbox: {
+    route: "Outbox",
+    link: "/",
+    steps: ["1 item couldn't be sent", "Discard"],
+    expected: "Nothing left to send",
+  },
+  startup: { arrange: restartWithoutCache, link: "/", expected: "You're offline" },
 };
