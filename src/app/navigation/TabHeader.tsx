@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { Wordmark } from "@/components/art/Wordmark";
@@ -7,7 +8,7 @@ import { useUnreadCounts } from "@/hooks/notices/useUnread";
 import { HeaderFrame } from "./HeaderFrame";
 import { useAppNavigation } from "./stack";
 
-export function TabHeader() {
+export const TabHeader = memo(function TabHeader() {
   const navigation = useAppNavigation();
   const { messageCount, noticeCount } = useUnreadCounts();
   return (
@@ -29,4 +30,4 @@ export function TabHeader() {
       </View>
     </HeaderFrame>
   );
-}
+});

@@ -3,8 +3,10 @@ import {
   limit,
   onSnapshot,
   query,
+  type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  type FirestoreError,
   type Query,
   type SnapshotMetadata,
 } from "firebase/firestore";
@@ -23,7 +25,8 @@ export interface DataQuery<T> {
   key: string;
   /** If present, results are copied to the offline cache and parsed back with `schema`. */
   cache?: {
-    schema: z.ZodType<T>;
+    /** Hooks create their query on every render, so a derived schema should be a getter. */
+    readonly schema: z.ZodType<T>;
     /** Exempts the entry from eviction. */
     isPinned?: boolean;
     /** Selects the part of a result to store. */
@@ -34,6 +37,7 @@ export interface DataQuery<T> {
 
 /** Without metadata changes, a server snapshot equal to the SDK's own copy is never delivered. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
+const DENIAL_RETRY_BASE_DELAY_MS = 2000;
 
 export function parseSnapshot<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T {
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
@@ -52,6 +56,41 @@ function createSnapshotListener<Snapshot extends { metadata: SnapshotMetadata },
   };
 }
 
+/** A denial ends a listener but can be lifted, as when a tool is resumed, so it is retried. */
+function subscribeToDocument<T>(
+  reference: DocumentReference,
+  schema: z.ZodType<T>,
+  observer: DataObserver<T | null>,
+): Unsubscribe {
+  let denialCount = 0;
+  let unsubscribe: Unsubscribe;
+  const emitSnapshot = createSnapshotListener(observer, (snapshot: DocumentSnapshot) =>
+    snapshot.exists() ? parseSnapshot(snapshot, schema) : null,
+  );
+
+  function handleSnapshot(snapshot: DocumentSnapshot) {
+    // The SDK's memory can still hold the document that was denied.
+    if (denialCount > 0 && snapshot.metadata.fromCache) return;
+    denialCount = 0;
+    emitSnapshot(snapshot);
+  }
+
+  function handleError(error: FirestoreError) {
+    if (error.code !== "permission-denied") return observer.onError(error);
+    const retryTimer = setTimeout(startListener, DENIAL_RETRY_BASE_DELAY_MS * 2 ** denialCount);
+    unsubscribe = () => clearTimeout(retryTimer);
+    denialCount += 1;
+    observer.onData(null, true);
+  }
+
+  function startListener() {
+    unsubscribe = onSnapshot(reference, LISTEN_OPTIONS, handleSnapshot, handleError);
+  }
+
+  startListener();
+  return () => unsubscribe();
+}
+
 /** The document at `path`, or null when it is missing or the rules hide it from this member. */
 export function createDocumentQuery<T>(
   path: string,
@@ -60,19 +99,13 @@ export function createDocumentQuery<T>(
 ): DataQuery<T | null> {
   return {
     key: path,
-    cache: { schema: schema.nullable(), isPinned },
-    subscribe: (db, observer) =>
-      onSnapshot(
-        doc(db, path),
-        LISTEN_OPTIONS,
-        createSnapshotListener(observer, (snapshot: DocumentSnapshot) =>
-          snapshot.exists() ? parseSnapshot(snapshot, schema) : null,
-        ),
-        (error) =>
-          error.code === "permission-denied"
-            ? observer.onData(null, true)
-            : observer.onError(error),
-      ),
+    cache: {
+      get schema() {
+        return schema.nullable();
+      },
+      isPinned,
+    },
+    subscribe: (db, observer) => subscribeToDocument(doc(db, path), schema, observer),
   };
 }
 
@@ -88,7 +121,11 @@ export function createCollectionQuery<T>(options: CollectionQueryOptions<T>): Da
   const { key, schema, maxCount, buildQuery } = options;
   return {
     key: `${key}#${maxCount}`,
-    cache: { schema: z.array(schema) },
+    cache: {
+      get schema() {
+        return z.array(schema);
+      },
+    },
     subscribe: (db, observer) =>
       onSnapshot(
         query(buildQuery(db), limit(maxCount)),
