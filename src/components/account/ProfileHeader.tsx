@@ -20,20 +20,19 @@ interface ProfileHeaderProps {
 }
 
 function RatingRow({ member: { ratingAvg, ratingCount }, onPressRating }: ProfileHeaderProps) {
-  const ratingSummary = formatRatingSummary(ratingAvg, ratingCount);
   if (ratingCount === 0) {
     return (
       <View className={ROW_CLASSES}>
         <Icon isInline name="star-outline" size={16} color="muted" />
         <Text variant="small" color="muted" className="shrink">
-          {ratingSummary}
+          {formatRatingSummary(ratingAvg, ratingCount)}
         </Text>
       </View>
     );
   }
   return (
     <Touchable
-      aria-label={ratingSummary}
+      accessibilityHint="Opens the ratings and reviews"
       disabled={!onPressRating}
       onPress={onPressRating}
       className={`-my-3 py-3 ${ROW_CLASSES}`}

@@ -22,7 +22,7 @@ export const NEIGHBOR_SCENES = {
   neighborReviews: {
     route: "MemberReviews",
     link: "neighbor",
-    steps: ["5.0 stars, 1 review"],
+    steps: ["5.0 · 1 review"],
     expected: "5 stars: 1 review",
   },
   neighborMenu: { route: "Member", link: "neighbor", steps: ["More options"], expected: "Block" },
