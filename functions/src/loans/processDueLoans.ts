@@ -29,6 +29,6 @@ export const processDueLoans: ScheduledTask = (server) => {
   const query = server.db.collection("loans").where("nextCheckAt", "<=", server.getNow());
   // The loans of one tool read and write each other.
   return processDocuments(server, query, loanSchema, processDueLoan, (snapshot) =>
-    snapshot.get("toolId"),
+    String(snapshot.get("toolId")),
   );
 };
