@@ -26,7 +26,7 @@ export function getCatalogEntry(id: string): CatalogEntry {
   return entry;
 }
 
-/** 0 if `name` starts with `prefix`, 1 if a later word does, 2 or 3 for an alias, else -1. */
+/** 0 if `prefix` is all of `name`, 1 its start, 2 a later word's, 3 or 4 an alias's, else -1. */
 function getCompletionRank({ name, aliases }: CatalogEntry, prefix: string): number {
   const findWordIndex = (phrase: string) =>
     splitWords(phrase).findIndex((_, index, words) =>
@@ -35,6 +35,7 @@ function getCompletionRank({ name, aliases }: CatalogEntry, prefix: string): num
   const nameIndex = findWordIndex(name);
   const aliasIndexes = aliases.map(findWordIndex);
   return [
+    splitWords(name).join("") === prefix,
     nameIndex === 0,
     nameIndex > 0,
     aliasIndexes.includes(0),

@@ -17,6 +17,10 @@ describe("completeToolName", () => {
     expect(getCompletedNames("SAND")).toEqual(["Sander", "Orbital Sander", "Belt Sander"]);
   });
 
+  test("ranks an exact name first", () => {
+    expect(getCompletedNames("hammer")[0]).toBe("Hammer");
+  });
+
   test("completes an alias to the catalog name", () => {
     expect(getCompletedNames("weed wh")).toEqual(["String Trimmer"]);
   });
