@@ -7,6 +7,7 @@ import { createLink } from "@domain/common/links";
 import { PUSH_OUTBOX_COLLECTION } from "../../dev/functions/adapters";
 import { expect, getButton, getField, getText, setOffline, signIn, test } from "../support/browser";
 import { createDirectThread, writeMessage } from "../support/chat";
+import { createLoan } from "../support/loans";
 import { createMember } from "../support/members";
 import { readPushTokens, writeNotice } from "../support/notices";
 
@@ -42,6 +43,18 @@ test("only a new notice shows a banner, which opens its screen", async ({ server
   await getBanner(page).filter({ hasText: "Ben joined" }).click();
 
   await expect(page).toHaveURL(link);
+});
+
+test("opening a loan marks its notices as read", async ({ server, openApp }) => {
+  const lender = await createMember(server);
+  const loan = await createLoan(server, { state: "requested", lender });
+  const page = await openApp(lender, { path: "/requests" });
+  await expect(getButton(page, "Notifications, 1 unread")).toBeVisible();
+
+  await page.getByRole("button", { name: loan.tool.name }).click();
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, "Notifications")).toBeVisible();
 });
 
 test("a new message shows a banner unless its chat is open", async ({ server, openApp }) => {
