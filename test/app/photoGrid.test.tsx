@@ -1,12 +1,17 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
+
+jest.mock("@/hooks/useIsOnline", () => ({ useIsOnline: () => true }));
 
 const PHOTO = { id: "a.jpg", isLocal: true, uri: "file:///a.jpg" };
 
 function renderGrid(draftOverrides, props = {}) {
   const draft = { photos: [], isRestored: true, ...draftOverrides };
-  render(<PhotoGrid draft={draft} sources={["camera"]} {...props} />);
+  render(<PhotoGrid draft={draft} sources={["camera"]} {...props} />, {
+    wrapper: NavigationContainer,
+  });
 }
 
 test("a denied camera offers to open the system settings", async () => {

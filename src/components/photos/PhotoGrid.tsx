@@ -7,6 +7,7 @@ import type { DraftPhoto, PhotoSource, UploadState } from "@/types/photos";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
+import { Spinner } from "../ui/Spinner";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { PhotoTile } from "./PhotoTile";
@@ -50,28 +51,34 @@ export function PhotoGrid({ draft, sources, firstPhotoCaption, getUploadState }:
             />
           </View>
         ))}
-        {/* The source tiles wrap to the next row together. */}
-        <View className="grow flex-row" style={{ width: `${33.3 * availableSources.length}%` }}>
-          {availableSources.map((source) => (
-            <View key={source} className={`flex-1 p-1 ${photos.length === 0 ? "min-h-36" : ""}`}>
-              <Touchable
-                aria-label={SOURCE_BUTTONS[source].label}
-                disabled={draft.isPicking || !draft.isRestored}
-                onPress={() => pickPhotos(source)}
-                className="grow items-center justify-center gap-1 rounded-2xl border border-dashed border-primary-strong bg-primary-soft p-2"
+        {availableSources.map((source) => (
+          <View
+            key={source}
+            className={`w-[33.3%] grow p-1 ${photos.length === 0 ? "min-h-36" : ""}`}
+          >
+            <Touchable
+              aria-label={SOURCE_BUTTONS[source].label}
+              disabled={draft.isPicking || !draft.isRestored}
+              onPress={() => pickPhotos(source)}
+              className="grow items-center justify-center gap-1 rounded-2xl border border-dashed border-primary-strong bg-primary-soft p-2"
+            >
+              <View className="h-8 justify-center">
+                {draft.isPicking ? (
+                  <Spinner />
+                ) : (
+                  <Icon name={SOURCE_BUTTONS[source].icon} size={28} color="primary-strong" />
+                )}
+              </View>
+              <Text
+                variant={photos.length === 0 ? "label" : "captionStrong"}
+                color="primary-strong"
+                className="text-center"
               >
-                <Icon name={SOURCE_BUTTONS[source].icon} size={28} color="primary-strong" />
-                <Text
-                  variant={photos.length === 0 ? "label" : "captionStrong"}
-                  color="primary-strong"
-                  className="text-center"
-                >
-                  {SOURCE_BUTTONS[source].label}
-                </Text>
-              </Touchable>
-            </View>
-          ))}
-        </View>
+                {SOURCE_BUTTONS[source].label}
+              </Text>
+            </Touchable>
+          </View>
+        ))}
       </View>
       {draft.isCameraDenied && (
         <Banner

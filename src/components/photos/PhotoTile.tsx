@@ -17,10 +17,10 @@ interface PhotoTileProps {
 }
 
 function UploadIndicator({ uploadState }: { uploadState: UploadState }) {
-  if (uploadState.status === "failed")
-    return <Icon name="alert-circle" size={28} color="on-scrim" />;
-  if (uploadState.status === "offline")
-    return <Icon name="cloud-offline" size={28} color="on-scrim" />;
+  if (uploadState.status !== "uploading") {
+    const icon = uploadState.status === "failed" ? "alert-circle" : "cloud-offline";
+    return <Icon name={icon} size={28} color="on-scrim" />;
+  }
 
   const percent = Math.round(uploadState.progress * 100);
   return (

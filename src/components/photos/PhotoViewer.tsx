@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
-import { Modal, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
@@ -9,6 +9,8 @@ import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-to
 import { getThumbnailUrl } from "@domain/photos/urls";
 
 import { IconButton } from "../ui/IconButton";
+import { ScreenModal } from "../ui/ScreenModal";
+import { useImageRetry } from "../ui/useImageRetry";
 import { PageStepper } from "./PageStepper";
 
 interface PhotoViewerProps {
@@ -19,17 +21,21 @@ interface PhotoViewerProps {
 
 /** Sized to the photo's own proportions, since the gallery limits panning to its child's bounds. */
 function FittedPhoto({ url, label }: { url: string; label: string }) {
+  const { retryCount, handleError } = useImageRetry();
   const windowSize = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
 
   return (
     <Image
+      key={retryCount}
       source={{ uri: url }}
       placeholder={{ uri: getThumbnailUrl(url) }}
       contentFit="contain"
       placeholderContentFit="contain"
       allowDownscaling={false}
+      accessible
       accessibilityLabel={label}
+      onError={handleError}
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       style={fitContainer(aspectRatio, windowSize)}
     />
@@ -43,17 +49,11 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps) {
   const [index, setIndex] = useState(initialIndex);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
+    <ScreenModal title="Photos" onClose={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <StatusBar style="light" />
-        <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+        <View className="flex-1 bg-scrim">
           <Gallery
             ref={galleryRef}
             data={urls}
@@ -83,6 +83,6 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps) {
           </View>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }

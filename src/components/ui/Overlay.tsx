@@ -1,18 +1,16 @@
-import type { PropsWithChildren } from "react";
-import { Keyboard, Modal, Pressable, View } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER } from "@/constants/theme";
 
-export interface OverlayProps extends PropsWithChildren {
+import { ScreenModal, type ScreenModalProps } from "./ScreenModal";
+
+export interface OverlayProps extends ScreenModalProps {
   isVisible: boolean;
-  title: string;
-  /** Called on a tap outside the content, and on Android's back button. */
-  onClose: () => void;
 }
 
-/** The dimmed modal layer under a `Sheet` or `Dialog`. `className` positions the content. */
+/** The dimmed layer under a `Sheet` or `Dialog`. `className` positions the content. */
 export function Overlay({
   isVisible,
   title,
@@ -21,23 +19,11 @@ export function Overlay({
   children,
 }: OverlayProps & { className: string }) {
   const insets = useSafeAreaInsets();
-  // Unmounting dismisses at once. iOS drops a modal that opens while another is still fading out.
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
-          className={`flex-1 ${className}`}
-          style={{ paddingTop: insets.top + GUTTER }}
-          onAccessibilityEscape={onClose}
-        >
+        <View className={`flex-1 ${className}`} style={{ paddingTop: insets.top + GUTTER }}>
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -47,6 +33,6 @@ export function Overlay({
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
