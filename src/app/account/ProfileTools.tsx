@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { EmptySection } from "@/components/account/EmptySection";
 import { ToolCard } from "@/components/tools/ToolCard";
+import { useToolColumnCount } from "@/components/tools/ToolGrid";
 import { Button } from "@/components/ui/Button";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { useMemberTools } from "@/hooks/tools/useTools";
@@ -14,6 +15,7 @@ const PREVIEW_COUNT = 6;
 export function ProfileTools({ memberId }: { memberId: string }) {
   const navigation = useAppNavigation();
   const isOwnProfile = useCurrentMember().member.id === memberId;
+  const widthClass = useToolColumnCount() === 1 ? "w-full" : "w-1/2";
   const query = useMemberTools(memberId);
   const { data: tools } = query;
 
@@ -37,7 +39,7 @@ export function ProfileTools({ memberId }: { memberId: string }) {
     <>
       <View className="-m-1.5 flex-row flex-wrap">
         {tools.slice(0, PREVIEW_COUNT).map((tool) => (
-          <View key={tool.id} className="w-1/2 p-1.5">
+          <View key={tool.id} className={`p-1.5 ${widthClass}`}>
             <ToolCard
               tool={tool}
               isOwnerHidden

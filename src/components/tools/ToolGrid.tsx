@@ -9,6 +9,11 @@ import { ToolCard } from "./ToolCard";
 /** Below this window width, divided by the font scale, two columns break the words of a name. */
 const TWO_COLUMN_MIN_WIDTH = 250;
 
+export function useToolColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < TWO_COLUMN_MIN_WIDTH ? 1 : 2;
+}
+
 interface ToolGridProps<Item> extends Omit<ComponentProps<typeof QueryList<Item>>, "renderItem"> {
   getDistanceLabel?: (tool: Item) => string;
   isOwnerHidden?: boolean;
@@ -22,8 +27,7 @@ export function ToolGrid<Item extends Tool>({
   onPressTool,
   ...listProps
 }: ToolGridProps<Item>) {
-  const { width, fontScale } = useWindowDimensions();
-  const columnClasses = width / fontScale < TWO_COLUMN_MIN_WIDTH ? [""] : ["pr-1.5", "pl-1.5"];
+  const columnClasses = useToolColumnCount() === 1 ? [""] : ["pr-1.5", "pl-1.5"];
   return (
     <QueryList
       skeleton="grid"
