@@ -1,4 +1,4 @@
-/** Renders the app icons from the logo geometry. Usage: npx tsx scripts/art/generateIcons.ts */
+/** Renders the app icons from the logo geometry. Usage: npm run icons */
 import path from "node:path";
 
 import sharp from "sharp";

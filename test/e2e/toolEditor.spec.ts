@@ -14,6 +14,8 @@ import { uploadPhoto } from "../support/photos";
 import { fillListing, readOwnTools } from "../support/toolEditor";
 import { createTool } from "../support/tools";
 
+const UPLOAD_URL = /\/media\?path=/;
+
 let member;
 
 test.beforeEach(async ({ server }) => {
@@ -54,10 +56,9 @@ test("a listing started offline survives a restart and saves after reconnecting"
 
 test("a failed upload is retried 3 times and then offers a retry", async ({ openApp }) => {
   const page = await openApp(member, { path: "/add-tool" });
-  const uploadUrl = /\/media\?path=/;
   let attemptCount = 0;
   allowConsoleError(page, /status of 503/);
-  await page.route(uploadUrl, (route) => {
+  await page.route(UPLOAD_URL, (route) => {
     attemptCount += 1;
     return route.fulfill({ status: 503 });
   });
@@ -67,11 +68,48 @@ test("a failed upload is retried 3 times and then offers a retry", async ({ open
   await expect(getText(page, "Photo not saved — retry")).toBeVisible();
   expect(attemptCount).toBe(1 + LIMITS.uploadRetryCount);
 
-  await page.unroute(uploadUrl);
+  await page.unroute(UPLOAD_URL);
   await getButton(page, "Retry").click();
 
   await expect(getText(page, "Cover", { exact: true })).toBeVisible();
   await expect(getField(page, "Name")).toHaveValue("Leaf Blower");
+});
+
+test("Save is disabled until the photo picker has returned", async ({ openApp }) => {
+  const page = await openApp(member, { path: "/add-tool" });
+  const fileChooser = page.waitForEvent("filechooser");
+
+  await getButton(page, "Choose photos").click();
+  await fileChooser;
+
+  await expect(getButton(page, "Save")).toBeDisabled();
+});
+
+test("Save waits for an upload that is still running", async ({ server, openApp }) => {
+  const page = await openApp(member, { path: "/add-tool" });
+  let releaseUpload;
+  const uploadRelease = new Promise((resolve) => (releaseUpload = resolve));
+  await page.route(UPLOAD_URL, (route) => uploadRelease.then(() => route.continue()));
+  await fillListing(page, "Shovel");
+
+  await getButton(page, "Save").click();
+  await expect(getButton(page, "Save")).toHaveAttribute("aria-busy", "true");
+  const uploadResponse = page.waitForResponse(UPLOAD_URL);
+  releaseUpload();
+
+  const { url } = await (await uploadResponse).json();
+  await expect.poll(() => readOwnTools(server, member)).toMatchObject([{ photoUrls: [url] }]);
+});
+
+test("adding a tool from the Neighbors section returns to My tools", async ({ openApp }) => {
+  const page = await openApp(member, { path: "/garage" });
+  await page.getByRole("tab", { name: "Neighbors" }).click();
+
+  await getButton(page, "Add tool").click();
+  await fillListing(page, "Shovel");
+  await getButton(page, "Save").click();
+
+  await expect(getButton(page, "Edit: Shovel")).toBeVisible();
 });
 
 test("Save and add another lists the tool and opens an empty form", async ({ openApp }) => {
@@ -135,5 +173,19 @@ test("leaving an edit asks before it discards the changes", async ({ server, ope
   await getButton(page, "Discard").click();
 
   await getButton(page, `Edit: ${tool.name}`).click();
+  await expect(getField(page, "Name")).toHaveValue(tool.name);
+});
+
+test("discarding a resumed edit shows the saved values", async ({ server, openApp }) => {
+  const tool = await createTool(server, member);
+  const page = await openApp(member, { path: "/garage" });
+  await getButton(page, `Edit: ${tool.name}`).click();
+  await getField(page, "Name").fill("Mistake");
+  await page.goto("/garage");
+  await getButton(page, `Edit: ${tool.name}`).click();
+
+  await getButton(page, "Discard draft").click();
+  await getButton(page, "Discard").click();
+
   await expect(getField(page, "Name")).toHaveValue(tool.name);
 });

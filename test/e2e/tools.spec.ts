@@ -26,6 +26,7 @@ test("check 1: listing a tool unlocks the Request button", async ({ server, open
   await getButton(page, "Save").click();
 
   await expect(getHeading(page, tool.name)).toBeVisible();
+  await expect(getText(page, "Borrowing unlocked")).toBeVisible();
   await expect(getButton(page, "Request")).toBeEnabled();
 });
 
@@ -69,6 +70,15 @@ test("pausing a tool hides it from a neighbor who is viewing it", async ({ serve
 
   await expect(getButton(ownerPage, `Resume: ${tool.name}`)).toBeVisible();
   await expect(getHeading(neighborPage, "This tool isn't available")).toBeVisible();
+});
+
+test("a tool on loan has no Pause button", async ({ server, openApp }) => {
+  await createLoan(server, { lender: owner, tool, state: "active" });
+
+  const page = await openApp(owner, { path: "/garage" });
+
+  await expect(getButton(page, `Edit: ${tool.name}`)).toBeVisible();
+  await expect(getButton(page, `Pause: ${tool.name}`)).toBeHidden();
 });
 
 test("deleting the last tool warns that borrowing will lock", async ({ openApp }) => {

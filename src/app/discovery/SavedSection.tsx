@@ -1,4 +1,3 @@
-import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatDistance } from "@domain/common/geo";
@@ -15,8 +14,8 @@ import { usePreferences } from "@/hooks/usePreferences";
 import { useAppNavigation } from "../navigation/stack";
 import { SavedToolRow } from "./SavedToolRow";
 
-/** The Garage's saved searches and saved tools, in one list beneath `header`. */
-export function SavedSection({ header }: { header: ReactElement }) {
+/** The Garage's saved searches and saved tools, in one list. */
+export function SavedSection() {
   const navigation = useAppNavigation();
   const { distanceUnit } = usePreferences().preferences;
   const savedTools = useSavedTools();
@@ -44,12 +43,7 @@ export function SavedSection({ header }: { header: ReactElement }) {
   return (
     <QueryList
       query={savedTools}
-      ListHeaderComponent={
-        <>
-          {header}
-          {searchRows}
-        </>
-      }
+      ListHeaderComponent={<>{searchRows}</>}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SavedToolRow savedTool={item} />}
       emptyState={

@@ -12,11 +12,11 @@ import type { ChatRoutes } from "../chat/routes";
 import type { DiscoveryRoutes } from "../discovery/routes";
 import type { LoanRoutes } from "../loans/routes";
 import type { NeighborRoutes } from "../neighbors/routes";
-import type { ToolRoutes } from "../tools/routes";
+import type { GarageParams, ToolRoutes } from "../tools/routes";
 
 export type TabRoutes = {
   Home: undefined;
-  Garage: undefined;
+  Garage: GarageParams | undefined;
   Requests: { direction?: "incoming" | "outgoing" } | undefined;
   Profile: undefined;
 };

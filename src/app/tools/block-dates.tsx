@@ -8,7 +8,6 @@ import { getBlockDatesError, getCurrentBlockedRanges } from "@domain/tools/block
 import { ToolSummary } from "@/components/tools/ToolSummary";
 import { Button } from "@/components/ui/Button";
 import { Calendar } from "@/components/ui/Calendar";
-import { FieldError } from "@/components/ui/FieldError";
 import { IconCircle } from "@/components/ui/IconCircle";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
@@ -73,17 +72,13 @@ export function BlockDatesScreen({ route }: ScreenProps<"BlockDates">) {
 
   return (
     <Screen
-      footer={
-        <>
-          <FieldError message={selectionError?.message ?? blockDates.errorMessage} />
-          <Button
-            label={dates ? `Block ${formatDateRange(dates)}` : "Choose dates to block"}
-            isDisabled={!dates || selectionError !== null}
-            isLoading={blockDates.isPending}
-            onPress={submitDates}
-          />
-        </>
-      }
+      error={selectionError?.message ?? blockDates.errorMessage}
+      action={{
+        label: dates ? `Block ${formatDateRange(dates)}` : "Choose dates to block",
+        isDisabled: !dates || selectionError !== null,
+        isLoading: blockDates.isPending,
+        onPress: submitDates,
+      }}
     >
       <ToolSummary name={tool.name} photoUrl={tool.photoUrls[0]}>
         <Text variant="small" color="muted">

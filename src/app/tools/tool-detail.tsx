@@ -1,16 +1,14 @@
 import { useLayoutEffect } from "react";
 import { View } from "react-native";
 
-import { getStartDateBounds, getUnavailableRanges } from "@domain/loans/availability";
 import { describeNextFreeDay } from "@domain/tools/availabilityLabels";
 
 import { PhotoPager } from "@/components/photos/PhotoPager";
+import { BorrowingUnlockedCard } from "@/components/tools/BorrowingUnlockedCard";
 import { ToolFacts } from "@/components/tools/ToolFacts";
 import { ToolStatusPill } from "@/components/tools/ToolStatusPill";
 import { Button } from "@/components/ui/Button";
-import { Calendar } from "@/components/ui/Calendar";
 import { Screen } from "@/components/ui/Screen";
-import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useTool } from "@/hooks/tools/useTools";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
@@ -18,14 +16,20 @@ import { useNow } from "@/hooks/useNow";
 
 import { SaveToolButton } from "../discovery/SaveToolButton";
 import type { ScreenProps } from "../navigation/stack";
+import { AvailabilitySection } from "./detail/AvailabilitySection";
 import { OpenLoanLinks } from "./detail/OpenLoanLinks";
 import { OwnerRow } from "./detail/OwnerRow";
 import { PickupSection } from "./detail/PickupSection";
+import { ReturnAlertHint } from "./detail/ReturnAlertHint";
 import { ToolActions } from "./detail/ToolActions";
 import { ToolFallback } from "./ToolFallback";
 
+/** A longer name is set smaller, so that it does not cover the photo. */
+const LARGE_TITLE_MAX_LENGTH = 30;
+
 export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail">) {
-  const toolQuery = useTool(route.params.toolId);
+  const { toolId, isNewlyUnlocked = false } = route.params;
+  const toolQuery = useTool(toolId);
   const { member } = useCurrentMember();
   const now = useNow();
 
@@ -41,39 +45,43 @@ export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail"
   if (!tool) return <ToolFallback query={toolQuery} />;
   return (
     <Screen
-      key={tool.id}
+      // Resets the scroll position for another tool, and for the card at the top.
+      key={`${toolId}-${isNewlyUnlocked}`}
       contentClassName=""
       footer={
         <>
-          {tool.status !== "paused" && (
-            <Text variant="captionStrong" color="muted" className="text-center">
-              {describeNextFreeDay(tool, now)}
-            </Text>
-          )}
+          <Text variant="captionStrong" color="muted" className="text-center">
+            {tool.status === "paused"
+              ? "Hidden until you resume it in your Garage"
+              : describeNextFreeDay(tool, now)}
+          </Text>
           <ToolActions tool={tool} />
         </>
       }
     >
+      {isNewlyUnlocked && (
+        <View className="p-4">
+          <BorrowingUnlockedCard />
+        </View>
+      )}
       <PhotoPager urls={tool.photoUrls}>
         <ToolStatusPill status={tool.status} />
-        <Text role="heading" variant="title" color="on-scrim" maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={tool.name.length > LARGE_TITLE_MAX_LENGTH ? "heading" : "title"}
+          color="on-scrim"
+          maxFontSizeMultiplier={1.3}
+        >
           {tool.name}
         </Text>
       </PhotoPager>
       <View className="gap-5 p-4">
         {!isOwner && <OpenLoanLinks toolId={tool.id} />}
+        {!isOwner && tool.status === "onLoan" && <ReturnAlertHint toolId={tool.id} />}
         <OwnerRow tool={tool} canMessage={!isOwner} />
         <ToolFacts tool={tool} />
         <PickupSection tool={tool} />
-        <Section title="Availability">
-          <Calendar
-            {...getStartDateBounds(tool.timeZone, now)}
-            unavailableRanges={getUnavailableRanges(tool, now)}
-          />
-          <Text variant="caption" color="muted" className="text-center">
-            Crossed-out days are taken.
-          </Text>
-        </Section>
+        <AvailabilitySection tool={tool} now={now} />
         {!isOwner && (
           <Button
             label="Report this tool"

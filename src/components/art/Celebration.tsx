@@ -9,11 +9,11 @@ const ANIMATIONS = { toolListed, handoffComplete };
 
 interface CelebrationProps {
   name: keyof typeof ANIMATIONS;
-  size?: number;
+  size: number;
 }
 
 /** Each animation starts and ends on the full drawing, so its first frame is also its still. */
-export function Celebration({ name, size = 160 }: CelebrationProps) {
+export function Celebration({ name, size }: CelebrationProps) {
   const isMotionReduced = useReducedMotion();
 
   return (

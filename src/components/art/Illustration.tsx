@@ -32,10 +32,10 @@ export type IllustrationName = keyof typeof SCENES;
 
 interface IllustrationProps {
   name: IllustrationName;
-  width?: number;
+  width: number;
 }
 
-export function Illustration({ name, width = 180 }: IllustrationProps) {
+export function Illustration({ name, width }: IllustrationProps) {
   const Scene = SCENES[name];
 
   return (

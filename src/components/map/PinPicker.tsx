@@ -5,6 +5,7 @@ import { getDestinationPoint, type GeoPoint } from "@domain/common/geo";
 
 import type { Adapters, MapHandle, MapPinAppearance } from "@/types/adapters";
 
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { Button } from "../ui/Button";
 import { FieldError } from "../ui/FieldError";
 import { IconButton } from "../ui/IconButton";
@@ -13,10 +14,10 @@ import { Text } from "../ui/Text";
 const STREET_RADIUS_KM = 0.5;
 const STEP_METERS = 50;
 const DIRECTIONS = [
-  { name: "west", bearingDegrees: 270, icon: "chevron-back" },
-  { name: "north", bearingDegrees: 0, icon: "chevron-up" },
-  { name: "south", bearingDegrees: 180, icon: "chevron-down" },
-  { name: "east", bearingDegrees: 90, icon: "chevron-forward" },
+  { name: "west", bearingDegrees: 270, icon: "arrow-back" },
+  { name: "north", bearingDegrees: 0, icon: "arrow-up" },
+  { name: "south", bearingDegrees: 180, icon: "arrow-down" },
+  { name: "east", bearingDegrees: 90, icon: "arrow-forward" },
 ] as const;
 
 interface PinPickerProps {
@@ -67,14 +68,18 @@ export function PinPicker({
   return (
     <View className="gap-2">
       <View className="h-56 overflow-hidden rounded-2xl border border-border">
-        <MapView
-          ref={mapRef}
-          accessibilityLabel={`${label} map`}
-          camera={initialCamera}
-          pins={[{ ...appearance, id: "pin", point, accessibilityLabel: label, isDraggable: true }]}
-          onPress={movePin}
-          onPinDragEnd={movePin}
-        />
+        <AfterFirstFrame>
+          <MapView
+            ref={mapRef}
+            accessibilityLabel={`${label} map`}
+            camera={initialCamera}
+            pins={[
+              { ...appearance, id: "pin", point, accessibilityLabel: label, isDraggable: true },
+            ]}
+            onPress={movePin}
+            onPinDragEnd={movePin}
+          />
+        </AfterFirstFrame>
       </View>
       <Text variant="caption" color="muted">
         Tap the map, hold and drag the pin, or use the arrows.

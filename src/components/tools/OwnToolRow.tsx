@@ -1,16 +1,17 @@
 import { View } from "react-native";
 
+import { isToolOverdue } from "@domain/loans/availability";
 import { describeNextReservation } from "@domain/tools/availabilityLabels";
 import type { Tool } from "@domain/tools/tool";
 
 import { Icon, type IconName } from "../ui/Icon";
 import { Spinner } from "../ui/Spinner";
-import { Text, type TextColor } from "../ui/Text";
+import { COMPACT_MAX_FONT_SCALE, Text, type TextColor } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { ToolStatusPill } from "./ToolStatusPill";
 import { ToolSummary } from "./ToolSummary";
 
-interface RowAction {
+export interface RowAction {
   icon: IconName;
   label: string;
   color?: TextColor;
@@ -34,7 +35,7 @@ export function OwnToolRow({ tool, now, actions, onPress }: OwnToolRowProps) {
         <ToolSummary name={tool.name} photoUrl={tool.photoUrls[0]} onPress={onPress}>
           <ToolStatusPill status={tool.status} />
           {reservationLabel !== undefined && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color={isToolOverdue(tool, now) ? "danger" : "muted"}>
               {reservationLabel}
             </Text>
           )}
@@ -52,7 +53,11 @@ export function OwnToolRow({ tool, now, actions, onPress }: OwnToolRowProps) {
             <View className="h-5 justify-center">
               {isLoading ? <Spinner /> : <Icon name={icon} size={18} color={color} />}
             </View>
-            <Text variant="captionStrong" color={color}>
+            <Text
+              variant="captionStrong"
+              color={color}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>

@@ -27,7 +27,7 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-xl border px-2 ${isSelected ? "border-border bg-background dark:bg-border" : "border-transparent"}`}
+            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-xl border px-2 ${isSelected ? "border-border bg-raised" : "border-transparent"}`}
           >
             {option.icon && <Icon isInline name={option.icon} size={18} color={color} />}
             <Text

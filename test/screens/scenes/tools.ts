@@ -31,6 +31,12 @@ export const DISCOVERY_SCENES = {
 
 export const TOOL_SCENES = {
   toolDetail: { route: "ToolDetail", link: "tool", expected: "View your loan" },
+  availability: {
+    route: "ToolDetail",
+    link: "tool",
+    steps: ["Next month", "Previous month"],
+    expected: "Crossed-out days are taken.",
+  },
   ownToolDetail: { route: "ToolDetail", link: "ownTool", expected: "Edit tool" },
   photoViewer: {
     route: "ToolDetail",
@@ -92,5 +98,21 @@ export const TOOL_SCENES = {
     link: "/add-tool",
     steps: ["Discard draft"],
     expected: "Discard this draft?",
+    exitSteps: ["Discard"],
   },
+  photoAdded: {
+    route: "ToolEditor",
+    link: "/add-tool",
+    steps: [{ button: "Choose photos", picture: "drill" }],
+    expected: "Cover",
+  },
+};
+
+/** Lists a tool, so it must be the last scene of its viewer, who starts with none. */
+export const FIRST_TOOL_SCENE = {
+  route: "Garage",
+  link: "/add-tool",
+  steps: [{ button: "Choose photos", picture: "drill" }, ["Name", "Cordless Drill"], "Save"],
+  expected: "Borrowing unlocked",
+  isBrowserOnly: true,
 };

@@ -1,13 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
 
 import { isBorrowingUnlocked } from "@domain/members/member";
 import { EMPTY_TOOL_DRAFT, type ToolDraft } from "@domain/tools/form";
 
-import { Celebration } from "@/components/art/Celebration";
 import { Button } from "@/components/ui/Button";
-import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import { useToolEditor } from "@/hooks/tools/useToolEditor";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { showToast } from "@/utils/toast";
@@ -15,12 +12,14 @@ import { showToast } from "@/utils/toast";
 import { useAppNavigation } from "../../navigation/stack";
 import { ToolForm } from "./ToolForm";
 
-const CELEBRATION_DURATION_MS = 1800;
-
 interface AddToolFormProps {
   initialValues: ToolDraft;
   onRestart: (initialValues: ToolDraft) => void;
-  onFinish: () => void;
+  onFinish: (toolName: string) => void;
+}
+
+function showListedToast(toolName: string) {
+  showToast("Tool listed", { body: toolName });
 }
 
 function AddToolForm({ initialValues, onRestart, onFinish }: AddToolFormProps) {
@@ -28,9 +27,9 @@ function AddToolForm({ initialValues, onRestart, onFinish }: AddToolFormProps) {
   const editor = useToolEditor({
     initialValues,
     onSaved({ name, pickup, pickupDirections }) {
-      showToast("Tool listed", { body: name });
-      if (shouldAddAnother.current) onRestart({ ...EMPTY_TOOL_DRAFT, pickup, pickupDirections });
-      else onFinish();
+      if (!shouldAddAnother.current) return onFinish(name);
+      showListedToast(name);
+      onRestart({ ...EMPTY_TOOL_DRAFT, pickup, pickupDirections });
     },
   });
 
@@ -68,37 +67,27 @@ export function AddTool({ returnToToolId }: { returnToToolId?: string }) {
   const [form, setForm] = useState({ key: 0, initialValues: EMPTY_TOOL_DRAFT });
   const [isFinished, setIsFinished] = useState(false);
 
-  const leaveEditor = useEffectEvent(() => {
-    if (returnToToolId) navigation.popTo("ToolDetail", { toolId: returnToToolId });
-    else navigation.popTo("Tabs", { screen: "Garage" });
-  });
+  // An effect, so that a save that ends after the member has left the editor does not navigate.
   useEffect(() => {
     if (!isFinished) return;
-    const timer = setTimeout(leaveEditor, isFirstTool ? CELEBRATION_DURATION_MS : 0);
-    return () => clearTimeout(timer);
-  }, [isFinished, isFirstTool]);
+    const params = isFirstTool ? { isNewlyUnlocked: true } : {};
+    if (returnToToolId) navigation.popTo("ToolDetail", { toolId: returnToToolId, ...params });
+    else navigation.popTo("Tabs", { screen: "Garage", params });
+  }, [isFinished, isFirstTool, returnToToolId, navigation]);
 
-  if (isFinished) return isFirstTool && <BorrowingUnlocked />;
+  function finishListing(toolName: string) {
+    // A toast would cover the card that the next screen shows for a first tool.
+    if (isFirstTool) AccessibilityInfo.announceForAccessibility("Tool listed. Borrowing unlocked.");
+    else showListedToast(toolName);
+    setIsFinished(true);
+  }
+
   return (
     <AddToolForm
       key={form.key}
       initialValues={form.initialValues}
       onRestart={(initialValues) => setForm({ key: form.key + 1, initialValues })}
-      onFinish={() => setIsFinished(true)}
+      onFinish={finishListing}
     />
-  );
-}
-
-function BorrowingUnlocked() {
-  return (
-    <Screen contentClassName="items-center justify-center gap-2 p-6">
-      <Celebration name="toolListed" size={200} />
-      <Text role="heading" variant="title" className="text-center">
-        Borrowing unlocked
-      </Text>
-      <Text color="muted" className="text-center">
-        Thanks for sharing. You can now ask to borrow any tool.
-      </Text>
-    </Screen>
   );
 }

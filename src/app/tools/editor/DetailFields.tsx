@@ -54,8 +54,7 @@ export function DetailFields({ editor: { form, values, suggestions } }: { editor
             ))}
             {hasSuggestedFields && (
               <Button
-                label="Clear"
-                accessibilityLabel="Clear suggestions"
+                label="Clear suggestions"
                 icon="close"
                 variant="text"
                 size="small"
@@ -65,6 +64,14 @@ export function DetailFields({ editor: { form, values, suggestions } }: { editor
           </View>
         )}
       </View>
+      <ChipGroup
+        label="Category"
+        labelAccessory={isSuggested("category") && SUGGESTED_PILL}
+        options={CATEGORY_OPTIONS}
+        value={values.category ?? undefined}
+        error={form.formState.errors.category?.message}
+        onChange={(category) => form.setValue("category", category, { shouldValidate: true })}
+      />
       <FormField
         control={form.control}
         name="description"
@@ -74,14 +81,6 @@ export function DetailFields({ editor: { form, values, suggestions } }: { editor
         characterLimit={LIMITS.toolDescriptionMaxLength}
         multiline
         onFocus={() => suggestions.markTouched("description")}
-      />
-      <ChipGroup
-        label="Category"
-        labelAccessory={isSuggested("category") && SUGGESTED_PILL}
-        options={CATEGORY_OPTIONS}
-        value={values.category ?? undefined}
-        error={form.formState.errors.category?.message}
-        onChange={(category) => form.setValue("category", category, { shouldValidate: true })}
       />
       <ChipGroup
         label="Condition"

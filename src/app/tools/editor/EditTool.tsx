@@ -44,7 +44,7 @@ function EditToolForm({ tool, pickupDirections, onReload }: EditToolFormProps) {
 
   return (
     <>
-      <ToolForm editor={editor} tool={tool} onDiscarded={() => setIsFinished(true)}>
+      <ToolForm editor={editor} tool={tool} onDiscarded={onReload}>
         <Button
           label="Save"
           isLoading={editor.form.isSubmitting}

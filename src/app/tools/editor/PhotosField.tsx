@@ -40,6 +40,7 @@ export function PhotosField({ editor }: { editor: ToolEditor }) {
             variant="text"
             size="small"
             onPress={() => setIsReordering(true)}
+            className="-mr-3"
           />
         )}
       </View>

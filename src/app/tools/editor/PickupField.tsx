@@ -70,16 +70,14 @@ export function PickupField({ editor: { form, values }, storedPoint }: PickupFie
         />
       )}
       <View className="flex-row flex-wrap gap-2">
-        {!isMovingPin && (
-          <Button
-            label="Move pin"
-            icon="location-outline"
-            variant="outline"
-            size="small"
-            onPress={() => setIsMovingPin(true)}
-            className="grow"
-          />
-        )}
+        <Button
+          label={isMovingPin ? "Done" : "Move pin"}
+          icon={isMovingPin ? "checkmark" : "location-outline"}
+          variant="outline"
+          size="small"
+          onPress={() => setIsMovingPin(!isMovingPin)}
+          className="grow"
+        />
         {!isPublicPoint && (
           <Button
             label="Reset pin"

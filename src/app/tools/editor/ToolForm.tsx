@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { getPickupPoint, type Tool } from "@domain/tools/tool";
 
-import { FieldError } from "@/components/ui/FieldError";
 import { Screen } from "@/components/ui/Screen";
 import type { ToolEditor } from "@/hooks/tools/useToolEditor";
 
@@ -33,14 +32,8 @@ export function ToolForm({ editor, tool, onDiscarded, children }: ToolFormProps)
 
   return (
     <Screen
-      footer={
-        <>
-          <FieldError
-            message={submitError ?? (hasFieldErrors ? "Check the marked fields." : undefined)}
-          />
-          {children}
-        </>
-      }
+      footer={children}
+      error={submitError ?? (hasFieldErrors ? "Check the marked fields." : undefined)}
     >
       <View className="gap-5" style={{ pointerEvents: isSubmitting ? "none" : "auto" }}>
         {editor.isResumed && <DraftBanner onDiscard={discardDraft} />}

@@ -1,5 +1,3 @@
-import type { ReactElement } from "react";
-
 import { formatCount } from "@domain/common/text";
 
 import { Avatar } from "@/components/ui/Avatar";
@@ -11,7 +9,7 @@ import { useNeighbors } from "@/hooks/tools/useNeighbors";
 import { BrowseToolsButton } from "../../discovery/BrowseToolsButton";
 import { useAppNavigation } from "../../navigation/stack";
 
-export function NeighborList({ header }: { header: ReactElement }) {
+export function NeighborList() {
   const navigation = useAppNavigation();
   const neighborsQuery = useNeighbors();
 
@@ -19,7 +17,6 @@ export function NeighborList({ header }: { header: ReactElement }) {
     <QueryList
       query={neighborsQuery}
       keyExtractor={(neighbor) => neighbor.id}
-      ListHeaderComponent={header}
       renderItem={({ item: neighbor }) => (
         <ListRow
           title={neighbor.displayName}
@@ -34,7 +31,7 @@ export function NeighborList({ header }: { header: ReactElement }) {
           title="No neighbors yet"
           message="Everyone you lend to or borrow from shows up here, with their tools one tap away."
         >
-          <BrowseToolsButton />
+          <BrowseToolsButton variant="secondary" />
         </EmptyState>
       }
     />

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { compact } from "es-toolkit";
+import { useState } from "react";
 
 import type { Tool } from "@domain/tools/tool";
 
-import { OwnToolRow } from "@/components/tools/OwnToolRow";
+import { OwnToolRow, type RowAction } from "@/components/tools/OwnToolRow";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
@@ -12,11 +13,11 @@ import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useNow } from "@/hooks/useNow";
 import { showErrorToast, showToast } from "@/utils/toast";
 
-import { PushPermissionPrompt } from "../../chat/PushPermissionPrompt";
 import { useAppNavigation } from "../../navigation/stack";
 import { DeleteToolDialog } from "./DeleteToolDialog";
+import { OwnToolListHeader } from "./OwnToolListHeader";
 
-export function OwnToolList({ header }: { header: ReactElement }) {
+export function OwnToolList({ isNewlyUnlocked }: { isNewlyUnlocked: boolean }) {
   const navigation = useAppNavigation();
   const { member } = useCurrentMember();
   const toolsQuery = useMemberTools(member.id, { includePaused: true });
@@ -37,7 +38,7 @@ export function OwnToolList({ header }: { header: ReactElement }) {
         tool={tool}
         now={now}
         onPress={() => navigation.navigate("ToolDetail", params)}
-        actions={[
+        actions={compact<RowAction | false>([
           {
             icon: "create-outline",
             label: "Edit",
@@ -48,7 +49,7 @@ export function OwnToolList({ header }: { header: ReactElement }) {
             label: "Block dates",
             onPress: () => navigation.navigate("BlockDates", params),
           },
-          {
+          tool.status !== "onLoan" && {
             icon: isPaused ? "play-circle-outline" : "pause-circle-outline",
             label: isPaused ? "Resume" : "Pause",
             isLoading: setToolPaused.isPending && setToolPaused.variables.toolId === tool.id,
@@ -60,7 +61,7 @@ export function OwnToolList({ header }: { header: ReactElement }) {
             color: "danger",
             onPress: () => setToolToDelete(tool),
           },
-        ]}
+        ])}
       />
     );
   }
@@ -71,17 +72,7 @@ export function OwnToolList({ header }: { header: ReactElement }) {
         query={toolsQuery}
         keyExtractor={(tool) => tool.id}
         renderItem={renderTool}
-        ListHeaderComponent={
-          <>
-            {header}
-            {member.toolCount > 0 && (
-              <PushPermissionPrompt
-                reason="Hear right away when a neighbor asks to borrow."
-                className="mb-3"
-              />
-            )}
-          </>
-        }
+        ListHeaderComponent={<OwnToolListHeader isNewlyUnlocked={isNewlyUnlocked} />}
         emptyState={
           <EmptyState
             illustration="garage"

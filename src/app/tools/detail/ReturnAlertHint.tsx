@@ -1,0 +1,15 @@
+import { Banner } from "@/components/ui/Banner";
+import { useSavedTool } from "@/hooks/discovery/useSaved";
+import { useOpenLoansForTool } from "@/hooks/loans/useLoans";
+
+/** Explains the bookmark of a tool that is on loan, unless the viewer is its borrower. */
+export function ReturnAlertHint({ toolId }: { toolId: string }) {
+  const { data: loans } = useOpenLoansForTool(toolId);
+  const { data: savedTool } = useSavedTool(toolId);
+  if (!loans || loans.some(({ state }) => state === "active")) return null;
+
+  const message = savedTool
+    ? "Saved. You'll hear from us when it's back."
+    : "Tap the bookmark above to hear when it's back.";
+  return <Banner icon="bookmark" message={message} />;
+}
