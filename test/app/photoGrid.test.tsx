@@ -3,8 +3,6 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
 
-jest.mock("@/hooks/useIsOnline", () => ({ useIsOnline: () => true }));
-
 const PHOTO = { id: "a.jpg", isLocal: true, uri: "file:///a.jpg" };
 
 function renderGrid(draftOverrides, props = {}) {

@@ -1,27 +1,25 @@
 import { useEffect, useState } from "react";
 
-import { useIsOnline } from "@/hooks/useIsOnline";
-
-const RETRY_BASE_DELAY_MS = 2000;
+/** The delay grows linearly, so that a photo still loads soon after minutes offline. */
+const RETRY_DELAY_STEP_MS = 2000;
 
 /**
- * Reloads a failed image with exponential backoff while online, which expo-image does not do.
+ * Reloads a failed image with backoff, which expo-image does not do.
  * Pass `retryCount` as the image's `key`, and `handleError` as its `onError`.
  */
 export function useImageRetry() {
-  const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (!hasFailed || !isOnline) return;
+    if (!hasFailed) return;
     function retryLoad() {
       setHasFailed(false);
       setRetryCount(retryCount + 1);
     }
-    const timer = setTimeout(retryLoad, RETRY_BASE_DELAY_MS * 2 ** retryCount);
+    const timer = setTimeout(retryLoad, RETRY_DELAY_STEP_MS * (retryCount + 1));
     return () => clearTimeout(timer);
-  }, [hasFailed, isOnline, retryCount]);
+  }, [hasFailed, retryCount]);
 
   return { retryCount, handleError: () => setHasFailed(true) };
 }
