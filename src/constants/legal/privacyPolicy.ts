@@ -30,7 +30,7 @@ export const PRIVACY_POLICY = {
     },
     {
       heading: "Deleting your account",
-      body: `Deleting your account removes your sign-in, email, address, settings, tools and photos. Past loans, the photos they show and your messages stay in the other person's history, and your reviews stay on their profile, under the name “${FORMER_MEMBER_NAME}”. We keep safety reports, and notifications that others already got keep their wording. Deleted data leaves our backups as they expire.`,
+      body: `Deleting your account removes your sign-in, email, address, settings, tools and photos. Past loans, the photos they show and your messages stay in the other person's history, and your reviews stay on their profile, under the name “${FORMER_MEMBER_NAME}”. We keep safety reports, and notifications that others already got can still show your name. Deleted data leaves our backups as they expire.`,
     },
     {
       heading: "Your choices",
