@@ -7,17 +7,19 @@ import { DomainError } from "@domain/common/errors";
 import { compressPhoto } from "./compressPhoto";
 
 /** Works sequentially, since one decoded camera photo can take 200 MB. */
-async function compressAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
-  const uris = [];
+async function compressAssets(assets: ImagePicker.ImagePickerAsset[]) {
+  const uris: string[] = [];
+  let error: DomainError | undefined;
   for (const { uri, mimeType, fileName } of assets) {
     try {
       uris.push(await compressPhoto(uri, mimeType));
     } catch {
       const message = `We couldn't open ${fileName ?? "that photo"}. Try a JPEG or PNG photo.`;
-      throw new DomainError("invalid-argument", message);
+      error ??= new DomainError("invalid-argument", message);
     }
   }
-  return uris;
+  if (error && uris.length === 0) throw error;
+  return { uris, error };
 }
 
 async function convertResult(
@@ -26,7 +28,7 @@ async function convertResult(
 ): Promise<PhotoPickerResult> {
   if (result.canceled) return { status: "cancelled" };
   // Android's fallback picker, on devices without the system one, ignores `selectionLimit`.
-  return { status: "picked", uris: await compressAssets(result.assets.slice(0, maxCount)) };
+  return { status: "picked", ...(await compressAssets(result.assets.slice(0, maxCount))) };
 }
 
 export const photoPicker: PhotoPicker = {
@@ -55,6 +57,6 @@ export const photoPicker: PhotoPicker = {
 
   async getPendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result && "assets" in result ? compressAssets(result.assets ?? []) : [];
+    return result && "assets" in result ? (await compressAssets(result.assets ?? [])).uris : [];
   },
 };

@@ -125,6 +125,15 @@ test("clear deletes the stored draft and its files", async () => {
   expect([...storedValues, ...files]).toEqual([]);
 });
 
+test("the error of a partly readable selection is thrown after its photos are added", async () => {
+  const draft = await openDraft();
+  const error = new Error("Cannot decode b.dng.");
+  photoPicker.pickFromLibrary = async () => ({ status: "picked", uris: ["a.jpg"], error });
+
+  await expect(draft.pickPhotos("library")).rejects.toBe(error);
+  expect(getUris(draft)).toEqual(["stored:a.jpg"]);
+});
+
 test("a denied camera is recorded in the state", async () => {
   const draft = await openDraft();
   photoPicker.takePhoto.mockResolvedValue({ status: "denied" });

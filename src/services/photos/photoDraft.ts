@@ -65,7 +65,8 @@ export class PhotoDraft {
     this.store.setState({ photos: compact(photos), isRestored: true });
 
     if (storage.read(OPEN_PICKER_KEY, z.string()) !== key) return;
-    await this.runPicker(this.adapters.photoPicker.getPendingPhotos);
+    const { photoPicker } = this.adapters;
+    await this.runPicker(async () => this.addFiles(await photoPicker.getPendingPhotos()));
   }
 
   pickPhotos(source: PhotoSource): Promise<void> {
@@ -75,7 +76,9 @@ export class PhotoDraft {
         ? photoPicker.takePhoto()
         : photoPicker.pickFromLibrary(this.options.maxCount - this.photos.length));
       this.store.setState({ isCameraDenied: result.status === "denied" });
-      return result.status === "picked" ? result.uris : [];
+      if (result.status !== "picked") return;
+      await this.addFiles(result.uris);
+      if (result.error) throw result.error;
     });
   }
 
@@ -106,13 +109,13 @@ export class PhotoDraft {
     await this.adapters.fileStorage.deleteDirectory(this.directory);
   }
 
-  /** Adds the files that `pickUris` resolves to. Forms cannot be submitted while `isPicking`. */
-  private async runPicker(pickUris: () => Promise<string[]>): Promise<void> {
+  /** Sets `isPicking`, which keeps a form from being submitted, until `addPhotos` settles. */
+  private async runPicker(addPhotos: () => Promise<void>): Promise<void> {
     if (this.store.getState().isPicking) return;
     this.store.setState({ isPicking: true });
     try {
       await this.session.storage.write(OPEN_PICKER_KEY, this.options.key);
-      await this.addFiles(await pickUris());
+      await addPhotos();
     } finally {
       this.store.setState({ isPicking: false });
       await this.session.storage.remove(OPEN_PICKER_KEY);

@@ -1,9 +1,12 @@
 export type PhotoPickerResult =
-  { status: "picked"; uris: string[] } | { status: "cancelled" } | { status: "denied" };
+  /** `error` names a chosen file that was left out because it cannot be decoded. */
+  | { status: "picked"; uris: string[]; error?: Error }
+  | { status: "cancelled" }
+  | { status: "denied" };
 
 /**
  * Returns temporary files, upright and no larger than `LIMITS.photoMaxEdgePixels`. Rejects with a
- * `DomainError` when a chosen file cannot be decoded.
+ * `DomainError` when none of the chosen files can be decoded.
  */
 export interface PhotoPicker {
   takePhoto: () => Promise<PhotoPickerResult>;

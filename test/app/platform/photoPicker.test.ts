@@ -113,6 +113,21 @@ test("names a file that cannot be decoded", async () => {
   await expect(photoPicker.pickFromLibrary(1)).rejects.toThrow("We couldn't open saw.dng.");
 });
 
+test("keeps the other files when one cannot be decoded", async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(
+    createResult({ uri: "a", fileName: "saw.dng" }, { uri: "b" }),
+  );
+  ImageManipulator.manipulate.mockReturnValueOnce({
+    release,
+    renderAsync: () => Promise.reject(new Error()),
+  });
+
+  expect(await photoPicker.pickFromLibrary(2)).toMatchObject({
+    uris: ["b-800x600.jpeg"],
+    error: { message: expect.stringContaining("saw.dng") },
+  });
+});
+
 test("recovers the photo taken while the app was killed", async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(createResult({ uri: "a" }));
 
