@@ -1,5 +1,5 @@
 import { EMPTY_SCENES, SUSPENDED_SCENES, VISITOR_SCENES } from "./entry";
-import { LOAN_SCENES } from "./loans";
+import { HANDOFF_SCENES, LOAN_SCENES } from "./loans";
 import { LONGEST_SCENES } from "./longest";
 import { NEIGHBOR_SCENES, SETTINGS_SCENES } from "./members";
 import { FAILURE_SCENES, LOADING_SCENES, OFFLINE_SCENES } from "./network";
@@ -39,6 +39,7 @@ export const SCENE_GROUPS: SceneGroup[] = [
   { name: "empty", viewer: "newcomer", scenes: EMPTY_SCENES },
   { name: "tool", viewer: "everyday", scenes: { ...DISCOVERY_SCENES, ...TOOL_SCENES } },
   { name: "loan", viewer: "everyday", scenes: LOAN_SCENES },
+  { name: "handoff", viewer: "handoff", scenes: HANDOFF_SCENES },
   { name: "member", viewer: "everyday", scenes: { ...NEIGHBOR_SCENES, ...SETTINGS_SCENES } },
   { name: "longest-text", viewer: "longest", scenes: LONGEST_SCENES },
   { name: "loading", viewer: "everyday", network: "stalled", scenes: LOADING_SCENES },
