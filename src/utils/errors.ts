@@ -9,10 +9,7 @@ export function isExpectedError(error: unknown): error is DomainError | NetworkE
   return error instanceof DomainError || error instanceof NetworkError;
 }
 
-/**
- * Whether `error` has one of a library's `codes`. `instanceof FirebaseError` fails on phones, where
- * Metro bundles one copy of that class for Auth and another for Firestore.
- */
+/** Whether `error.code`, which Firebase and Expo errors carry, is one of `codes`. */
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return z.object({ code: z.enum(codes) }).safeParse(error).success;
 }

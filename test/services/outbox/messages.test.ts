@@ -8,12 +8,6 @@ import { getEmulatorServer } from "../../support/emulatorServer";
 import { createMember } from "../../support/members";
 import { createPhone, waitUntil } from "../../support/phone";
 
-// As in a phone's bundle, Firestore's errors are not instances of the app's `FirebaseError`.
-jest.mock("firebase/app", () => ({
-  ...jest.requireActual("firebase/app"),
-  FirebaseError: class extends Error {},
-}));
-
 const server = getEmulatorServer();
 
 let sender, recipient, path, phone;
