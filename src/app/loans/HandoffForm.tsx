@@ -93,7 +93,7 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
   );
   useEffect(() => clearErrors("root"), [clearErrors, photoDraft.photos]);
 
-  const closedMessage = isSubmitting ? undefined : stateError?.message;
+  const stateMessage = isSubmitting ? undefined : stateError?.message;
   const noteField = (
     <FormField
       control={control}
@@ -111,10 +111,10 @@ export function HandoffForm({ loan, target }: { loan: Loan; target: HandoffTarge
       action={{
         label: submitLabel,
         isLoading: isSubmitting,
-        isDisabled: photoDraft.isPicking || closedMessage !== undefined,
+        isDisabled: photoDraft.isPicking || stateMessage !== undefined,
         onPress: submit,
       }}
-      error={closedMessage ?? submitError}
+      error={stateMessage ?? submitError}
     >
       <Banner icon="camera" title={title} message={message} />
       {isObjection && noteField}

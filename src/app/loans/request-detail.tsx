@@ -28,7 +28,7 @@ import { useAppNavigation, type ScreenProps } from "../navigation/stack";
 import { LoanLoader } from "./LoanLoader";
 import { LoanOptions } from "./LoanOptions";
 import { LoanOverlay, type OverlayCommand } from "./LoanOverlay";
-import { OtherPartyCard } from "./OtherPartyCard";
+import { OtherPartySummary } from "./OtherPartySummary";
 import { ProposalButtons } from "./ProposalButtons";
 import { UnsentHandoffCard } from "./UnsentHandoffCard";
 import { useLoanButtons } from "./useLoanButtons";
@@ -48,7 +48,7 @@ function LoanDetail({ loan }: { loan: Loan }) {
   const layoutKey = [loan.state, isAwaitingConfirmation, hasWaitingHandoff].join();
 
   useMarkLinkedNoticesRead(createLink("loan", loan.id));
-  // iOS has no live regions.
+  // Screen readers need an announcement of each new step, since iOS has no live regions.
   useEffect(() => {
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(nextStep.title);
   }, [navigation, nextStep.title]);
@@ -92,7 +92,7 @@ function LoanDetail({ loan }: { loan: Loan }) {
           />
         )}
         {isAwaitingConfirmation && <ConditionRecord loan={loan} viewerId={uid} />}
-        <OtherPartyCard loan={loan} viewer={viewer} />
+        <OtherPartySummary loan={loan} viewer={viewer} />
         <LoanOptions {...actionProps} />
         <AfterFirstFrame>
           {OPEN_LOAN_STATES.includes(loan.state) && (

@@ -15,7 +15,7 @@ import { useAppNavigation } from "../navigation/stack";
 import { MemberLink } from "../neighbors/MemberLink";
 
 /** The other party and a link to the chat. An incoming request adds their message and counts. */
-export function OtherPartyCard({ loan, viewer }: { loan: Loan; viewer: LoanViewer }) {
+export function OtherPartySummary({ loan, viewer }: { loan: Loan; viewer: LoanViewer }) {
   const navigation = useAppNavigation();
   const { uid, otherParty, actions } = viewer;
   const { data: member } = useMember(otherParty.id);
