@@ -27,7 +27,7 @@ function BlockedRangeRow({ toolId, range }: { toolId: string; range: DateRange }
   return (
     <ListRow
       title={formatDateRange(range)}
-      leading={<IconCircle icon="lock-closed" tone="warning" />}
+      leading={<IconCircle icon="lock-closed" tone="neutral" />}
       trailing={
         <Button
           label="Unblock"
