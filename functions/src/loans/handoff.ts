@@ -69,6 +69,7 @@ export const recordHandoff: CommandHandler<"recordHandoff"> = (context, input) =
       [`${stage}ConfirmedBy`]: [member.id],
       [`${stage}Record`]: record,
       meeting: null,
+      requestedEndDate: stage === "return" ? null : loan.requestedEndDate,
     };
     return { changes, detail: note, hasProblem };
   });

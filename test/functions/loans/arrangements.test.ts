@@ -120,6 +120,14 @@ describe("an extension", () => {
     return createLoan(server, { state, lender, tool, startDate: "2030-06-06" });
   }
 
+  test("is withdrawn when the return is recorded", async () => {
+    await requestExtension("2030-06-06");
+
+    await recordHandoff(server, loan, loan.lender, "return");
+
+    expect((await readLoan(server, loan.id)).requestedEndDate).toBeNull();
+  });
+
   test("moves the end date and the booking once approved", async () => {
     await requestExtension("2030-06-06");
 
