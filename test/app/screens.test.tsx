@@ -53,6 +53,7 @@ beforeEach(() => {
 afterAll(closeFirebase);
 
 describe.each(NATIVE_GROUPS)("the $name screens", (group) => {
+  const scenes = Object.entries(group.scenes).filter(([, scene]) => !scene.isBrowserOnly);
   let links;
 
   beforeAll(async () => {
@@ -62,7 +63,7 @@ describe.each(NATIVE_GROUPS)("the $name screens", (group) => {
     await switchMember(data.member);
   }, ARRANGE_TIMEOUT_MS);
 
-  test.each(Object.entries(group.scenes))("%s renders with native styles", async (_name, scene) => {
+  test.each(scenes)("%s renders with native styles", async (_name, scene) => {
     launchApp(getScenePath(scene, links));
     await runSteps(scene.steps);
     await findElement(scene.expected);

@@ -3,7 +3,7 @@ import { HANDOFF_SCENES, LOAN_SCENES } from "./loans";
 import { LONGEST_SCENES } from "./longest";
 import { NEIGHBOR_SCENES, SETTINGS_SCENES } from "./members";
 import { FAILURE_SCENES, LOADING_SCENES, OFFLINE_SCENES } from "./network";
-import { DISCOVERY_SCENES, TOOL_SCENES } from "./tools";
+import { DISCOVERY_SCENES, FIRST_TOOL_SCENE, TOOL_SCENES } from "./tools";
 
 export interface Scene {
   /** The navigator's name for the screen that the scene ends on, if it is in the navigator. */
@@ -21,6 +21,8 @@ export interface Scene {
   expected: string;
   /** What to press before the app accepts another link. */
   exitSteps?: string[];
+  /** Set when the scene saves an uploaded photo, since Jest stubs uploads. */
+  isBrowserOnly?: boolean;
 }
 
 export interface SceneGroup {
@@ -36,7 +38,11 @@ export interface SceneGroup {
 export const SCENE_GROUPS: SceneGroup[] = [
   { name: "sign-in", viewer: "visitor", scenes: VISITOR_SCENES },
   { name: "suspended", viewer: "suspended", scenes: SUSPENDED_SCENES },
-  { name: "empty", viewer: "newcomer", scenes: EMPTY_SCENES },
+  {
+    name: "empty",
+    viewer: "newcomer",
+    scenes: { ...EMPTY_SCENES, firstToolListed: FIRST_TOOL_SCENE },
+  },
   { name: "tool", viewer: "everyday", scenes: { ...DISCOVERY_SCENES, ...TOOL_SCENES } },
   { name: "loan", viewer: "everyday", scenes: LOAN_SCENES },
   { name: "handoff", viewer: "handoff", scenes: HANDOFF_SCENES },
