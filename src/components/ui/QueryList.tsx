@@ -13,6 +13,8 @@ import { useBottomInset } from "./useBottomInset";
 
 /** How far beyond the viewport a list renders rows, in points. */
 export const DRAW_DISTANCE = 250;
+/** By default, FlashList fills its first frame two rows at a time, with a layout pass for each. */
+const FIRST_FRAME_PROPS = { initialDrawBatchSize: 10 };
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
   query: QueryResult<Item[]> & Partial<PagedQueryResult<Item>>;
@@ -28,6 +30,7 @@ export function QueryList<Item>({ query, emptyState, skeleton, ...props }: Query
     <FlashList
       data={query.data ?? []}
       drawDistance={isAfterFirstFrame ? DRAW_DISTANCE : 0}
+      overrideProps={FIRST_FRAME_PROPS}
       contentContainerStyle={{ padding: GUTTER, paddingBottom: bottomInset }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

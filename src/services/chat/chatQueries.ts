@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit";
+import { compact, maxBy } from "es-toolkit";
 import { collection, orderBy, query, where } from "firebase/firestore";
 import { z } from "zod";
 
@@ -10,7 +10,7 @@ import { loanSchema } from "@domain/loans/loan";
 
 import { createCollectionQuery, createDocumentQuery } from "../core/dataQuery";
 import type { OfflineCache } from "../core/offlineCache";
-import { readCachedLoans } from "../loans/loanQueries";
+import { findCachedLoan } from "../loans/loanQueries";
 
 const LIST_KEY_PREFIX = "chatLists/";
 
@@ -61,9 +61,8 @@ export function findCachedConversation(
   }
 
   const loans = offlineCache.readAll(listKeyPrefix, z.array(loanSchema)).flat();
-  const copies = [...loans, ...readCachedLoans(offlineCache)].filter(
-    ({ id }) => id === conversationId,
-  );
+  const listedLoans = loans.filter(({ id }) => id === conversationId);
+  const copies = compact([...listedLoans, findCachedLoan(offlineCache, conversationId)]);
   const loan = maxBy(copies, ({ updatedAt }) => updatedAt.getTime());
   return loan && summarizeLoan(loan, viewerId);
 }
