@@ -14,8 +14,8 @@ import { CITY_CENTER, createRandom, createTool, samplePoint } from "../../bench/
 
 const NAMES = ["Cordless Drill", "Corded Drill", "DeWalt Cordless Drill", "Orbital Sander"];
 const OWNER_IDS = ["ana", "ben", "cal"];
-/** The 120 documents of Home's first view, less 56 for the session and 8 for thumbnails. */
-const FIRST_PAGE_MAX_DOCUMENTS = 56;
+/** The 120 documents of Home's first view, less 56 for the session and 10 for thumbnails. */
+const FIRST_PAGE_MAX_DOCUMENTS = 54;
 
 const centerArbitrary = fc.constantFrom(
   CITY_CENTER,

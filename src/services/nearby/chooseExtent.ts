@@ -19,7 +19,8 @@ const COUNT_BATCH_SIZE = 1000;
 const MAX_PROBE_COUNT = 5;
 const BOX_TO_CIRCLE_AREA = 4 / Math.PI;
 const SPARE_COUNT = 4;
-const MAX_TO_MIN_COUNT = 1.32;
+/** Gives the nearest 30 a box of at most 54 tools, which keeps Home within 120 documents. */
+const MAX_TO_MIN_COUNT = 1.27;
 /** Guarantees progress, whatever the counts are. */
 const MIN_GROWTH_FACTOR = 1.1;
 /** The growth of a radius whose count gives no density to extrapolate from. */

@@ -36,8 +36,10 @@ interface UnreadRegion {
 
 /** The numbers of tools that one round trip may download. */
 interface ReadLimits {
-  /** From all regions together. A region that holds more is crowded. */
+  /** From all regions together. */
   totalCount: number;
+  /** From one region. A region that holds more is crowded. */
+  regionCount: number;
   /** From a crowded region. */
   pageCount: number;
   /** From the pile at `distanceKm`. */
@@ -118,8 +120,12 @@ export class NearestToolFinder {
     const getLimit = (toolCount: number) =>
       clamp(toolCount + rejectedCount, 1, REGION_MAX_COUNT - 1);
     const pageCount = Math.ceil(count * PAGE_SHARE);
+    const remainingCount = getBoxCountRange(count).maxCount - acceptedCount;
+    // Only the first region may take the whole budget, since it is usually the only one.
+    const reservedCount = acceptedCount > 0 ? pageCount : 0;
     return {
-      totalCount: getLimit(Math.max(getBoxCountRange(count).maxCount - acceptedCount, pageCount)),
+      totalCount: getLimit(Math.max(remainingCount, pageCount)),
+      regionCount: getLimit(Math.max(remainingCount - reservedCount, pageCount)),
       pageCount: getLimit(pageCount),
       getPileCount: (distanceKm) =>
         getLimit(count - candidates.filter((tool) => tool.distanceKm <= distanceKm).length),
@@ -194,7 +200,7 @@ export class NearestToolFinder {
     let toolCount = 0;
     for (const unread of regions) {
       const { region, minDistanceKm, estimatedCount = 0 } = unread;
-      const isCrowded = estimatedCount > limits.totalCount;
+      const isCrowded = estimatedCount > limits.regionCount;
       if (isCrowded && canSplitRegion(region)) {
         if (reads.length > 0) break;
         this.unreadRegions.delete(unread);
