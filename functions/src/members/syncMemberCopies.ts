@@ -7,7 +7,17 @@ import { syncLoanMemberCopies } from "../loans/memberLifecycle";
 import { syncSosMemberCopies } from "../sos/memberLifecycle";
 import { syncToolLocations, syncToolOwnerFields } from "../tools/memberLifecycle";
 
-/** Rewrites every denormalized copy of a member's name. */
+/** Rewrites every denormalized copy of a member's home and public point. */
+export const syncHomeCopiesJob: Job<{ uid: string }> = {
+  type: "syncHomeCopies",
+  payloadSchema: z.object({ uid: z.string() }),
+  async run(server, { uid }) {
+    await syncSavedSearchAreas(server, uid);
+    await syncToolLocations(server, uid);
+  },
+};
+
+/** Rewrites every denormalized copy of a member's name and home. */
 export const syncMemberCopiesJob: Job<{ uid: string }> = {
   type: "syncMemberCopies",
   payloadSchema: z.object({ uid: z.string() }),
@@ -16,15 +26,6 @@ export const syncMemberCopiesJob: Job<{ uid: string }> = {
     await syncLoanMemberCopies(server, uid);
     await syncChatMemberCopies(server, uid);
     await syncSosMemberCopies(server, uid);
-  },
-};
-
-/** Rewrites every denormalized copy of a member's home and public point. */
-export const syncHomeCopiesJob: Job<{ uid: string }> = {
-  type: "syncHomeCopies",
-  payloadSchema: z.object({ uid: z.string() }),
-  async run(server, { uid }) {
-    await syncSavedSearchAreas(server, uid);
-    await syncToolLocations(server, uid);
+    await syncHomeCopiesJob.run(server, { uid });
   },
 };

@@ -61,6 +61,17 @@ describe("syncToolLocations", () => {
     });
   });
 
+  test("is part of a stored job of the type syncMemberCopies", async () => {
+    const tool = await createTool(server, owner);
+    await server.runCommand(owner, "updateHome", { homeAddress: "Austin, TX 78704" });
+    const jobs = await server.db.collection("jobs").where("type", "==", "syncHomeCopies").get();
+    for (const { ref } of jobs.docs) await ref.update({ type: "syncMemberCopies" });
+
+    await server.runJobs();
+
+    expect((await readTool(tool)).zip).toBe("78704");
+  });
+
   test("commits each tool's move separately", async () => {
     const tools = [await createTool(server, owner), await createTool(server, owner)];
 
