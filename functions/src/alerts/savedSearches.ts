@@ -15,6 +15,7 @@ import { getPickupPoint, type Tool } from "@domain/tools/tool";
 import { iteratePages, parseDocument } from "../core/documents";
 import type { CommandHandler } from "../core/handlers";
 import type { Job } from "../core/jobs";
+import { MAX_TRANSACTION_CONCURRENCY } from "../core/processDocuments";
 import type { Server } from "../core/server";
 import { runTransaction, type TransactionContext } from "../core/transaction";
 import { readAccount } from "../members/readAccount";
@@ -96,6 +97,19 @@ async function findMatchingSearchPaths(server: Server, tool: Tool): Promise<stri
   return [...paths];
 }
 
+/** Alerts the owner of the saved search at `path` to `tool`, and deletes the search. */
+function fulfillSearch(server: Server, path: string, tool: Tool): Promise<void> {
+  return runTransaction(server, async (context) => {
+    const search = await context.transaction.get(path, storedSearchSchema);
+    if (!search) return;
+    const isCreated = await createAlert(context, search.memberId, tool, {
+      title: `New match for “${search.text}”`,
+      body: `${tool.ownerName} listed ${tool.name} near you.`,
+    });
+    if (isCreated) context.transaction.delete(path);
+  });
+}
+
 /** Notifies the members whose saved search a newly listed, renamed or moved tool matches. */
 export const listingAlertsJob: Job<{ toolId: string }> = {
   type: "listingAlerts",
@@ -103,16 +117,9 @@ export const listingAlertsJob: Job<{ toolId: string }> = {
   async run(server, { toolId }) {
     const tool = await readListedTool(server, toolId);
     if (!tool) return;
-    await forEachAsync(await findMatchingSearchPaths(server, tool), (path) =>
-      runTransaction(server, async (context) => {
-        const search = await context.transaction.get(path, storedSearchSchema);
-        if (!search) return;
-        const isCreated = await createAlert(context, search.memberId, tool, {
-          title: `New match for “${search.text}”`,
-          body: `${tool.ownerName} listed ${tool.name} near you.`,
-        });
-        if (isCreated) context.transaction.delete(path);
-      }),
-    );
+    const paths = await findMatchingSearchPaths(server, tool);
+    await forEachAsync(paths, (path) => fulfillSearch(server, path, tool), {
+      concurrency: MAX_TRANSACTION_CONCURRENCY,
+    });
   },
 };

@@ -6,7 +6,7 @@ import { iteratePages } from "./documents";
 import type { Server } from "./server";
 import { runTransaction, type TransactionContext } from "./transaction";
 
-const MAX_CONCURRENCY = 20;
+export const MAX_TRANSACTION_CONCURRENCY = 20;
 
 /**
  * Runs `callback` in a transaction of its own for each document that `query` matches. Documents
@@ -35,7 +35,7 @@ export async function processDocuments<T>(
 
   for await (const page of iteratePages(query)) {
     const partitions = Object.values(groupBy(page, getPartitionKey));
-    await forEachAsync(partitions, processPartition, { concurrency: MAX_CONCURRENCY });
+    await forEachAsync(partitions, processPartition, { concurrency: MAX_TRANSACTION_CONCURRENCY });
   }
   if (errors.length > 0) throw new AggregateError(errors, errors.join("\n"));
 }
