@@ -24,8 +24,11 @@ export const checkMeetingProposal: Guard = ({ meeting }, actorId, now) => {
   return meeting.startsAt <= now ? "That time has passed. Suggest a new one." : null;
 };
 
-export const checkExtensionLimit: Guard = (loan, _actorId, now) =>
-  getMinExtensionDate(loan, now) > getMaxEndDate(loan.startDate) ? LOAN_TOO_LONG_MESSAGE : null;
+export const checkExtensible: Guard = (loan, _actorId, now) => {
+  if (loan.returnRecord) return "The return has already been recorded.";
+  const isAtMaxLength = getMinExtensionDate(loan, now) > getMaxEndDate(loan.startDate);
+  return isAtMaxLength ? LOAN_TOO_LONG_MESSAGE : null;
+};
 
 export const checkExtensionRequest: Guard = (loan) =>
   loan.requestedEndDate ? null : "There is no request for more time to answer.";

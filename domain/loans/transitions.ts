@@ -1,7 +1,7 @@
 import { getPickupDeadline, getRatingDeadline } from "./deadlines";
 import {
   checkConfirmation,
-  checkExtensionLimit,
+  checkExtensible,
   checkExtensionRequest,
   checkMeetingProposal,
   checkNoRecord,
@@ -85,7 +85,7 @@ export const TRANSITIONS: Record<LoanState, Transition[]> = {
     { action: "expirePickup", actors: SERVER, to: "cancelled", getDueAt: getPickupDeadline },
     { action: "proposePickupTime", actors: PARTIES, to: "approved", guard: checkNoRecord },
     { action: "acceptPickupTime", actors: PARTIES, to: "approved", guard: checkMeetingProposal },
-    { action: "requestExtension", actors: BORROWER, to: "approved", guard: checkExtensionLimit },
+    { action: "requestExtension", actors: BORROWER, to: "approved", guard: checkExtensible },
     { action: "approveExtension", actors: LENDER, to: "approved", guard: checkExtensionRequest },
     { action: "declineExtension", actors: LENDER, to: "approved", guard: checkExtensionRequest },
     { action: "closeUnresolved", actors: PARTIES, to: "closed", guard: checkUnresolved },
@@ -95,7 +95,7 @@ export const TRANSITIONS: Record<LoanState, Transition[]> = {
     { action: "confirmReturn", actors: PARTIES, to: "returned", guard: checkConfirmation },
     { action: "proposeReturnTime", actors: PARTIES, to: "active", guard: checkNoRecord },
     { action: "acceptReturnTime", actors: PARTIES, to: "active", guard: checkMeetingProposal },
-    { action: "requestExtension", actors: BORROWER, to: "active", guard: checkExtensionLimit },
+    { action: "requestExtension", actors: BORROWER, to: "active", guard: checkExtensible },
     { action: "approveExtension", actors: LENDER, to: "active", guard: checkExtensionRequest },
     { action: "declineExtension", actors: LENDER, to: "active", guard: checkExtensionRequest },
     { action: "closeUnresolved", actors: PARTIES, to: "closed", guard: checkUnresolved },

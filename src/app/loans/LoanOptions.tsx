@@ -49,8 +49,8 @@ export function LoanOptions({ loan, viewer, openOverlay }: LoanActionProps) {
   const needsLocation = canPlan && stage === "pickup" && !hasDirections;
   const hasUpcomingDate = canPlan && (loan.meeting?.isAccepted || !isLoanOverdue(loan, now));
   const canReplacePhotos = !hasWaitingHandoff && getUnconfirmedRecord(loan) !== null;
-  const isReturnRecorded = stage === "return" && (hasWaitingHandoff || loan.returnRecord !== null);
-  const canExtend = actions.has("requestExtension") && !isReturnRecorded;
+  const hasWaitingReturn = stage === "return" && hasWaitingHandoff;
+  const canExtend = actions.has("requestExtension") && !hasWaitingReturn;
   const canCancel = actions.has("cancel") && !actions.has("decline");
 
   const rows = compact<OptionRow | false>([

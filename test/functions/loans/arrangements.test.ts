@@ -120,6 +120,12 @@ describe("an extension", () => {
     return createLoan(server, { state, lender, tool, startDate: "2030-06-06" });
   }
 
+  test("cannot be requested once the return is recorded", async () => {
+    await recordHandoff(server, loan, loan.lender, "return");
+
+    await expect(requestExtension("2030-06-06")).rejects.toThrow("already been recorded");
+  });
+
   test("is withdrawn when the return is recorded", async () => {
     await requestExtension("2030-06-06");
 
