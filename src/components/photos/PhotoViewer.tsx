@@ -21,7 +21,7 @@ interface PhotoViewerProps {
 
 /** Sized to the photo's own proportions, since the gallery limits panning to its child's bounds. */
 function FittedPhoto({ url, label }: { url: string; label: string }) {
-  const { retryCount, handleError } = useImageRetry();
+  const { retryCount, handleError } = useImageRetry(url);
   const windowSize = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
 

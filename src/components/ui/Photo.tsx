@@ -16,7 +16,7 @@ interface PhotoProps {
 
 /** Decorative: the text beside it or the control around it carries the accessible label. */
 export function Photo({ url, isFullSize, className }: PhotoProps) {
-  const { retryCount, handleError } = useImageRetry();
+  const { retryCount, handleError } = useImageRetry(url);
   const thumbnail = { uri: getThumbnailUrl(url) };
   return (
     <View className={`items-center justify-center overflow-hidden bg-subtle ${className}`}>
