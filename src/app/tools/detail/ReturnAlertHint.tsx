@@ -7,6 +7,8 @@ export function ReturnAlertHint({ toolId }: { toolId: string }) {
   const { data: loans } = useOpenLoansForTool(toolId);
   const { data: savedTool } = useSavedTool(toolId);
   if (!loans || loans.some(({ state }) => state === "active")) return null;
+  // A bookmark gives one notice. The saved list offers to renew it.
+  if (savedTool && !savedTool.isWaiting) return null;
 
   const message = savedTool
     ? "Saved. You'll hear from us when it's back."
