@@ -10,7 +10,7 @@ import {
   createSosNoticeQuery,
   createSosQuery,
   createSosThreadsQuery,
-  findCachedSosNotice,
+  readCachedSosNotices,
 } from "@/services/neighbors/sosQueries";
 
 const NEARBY_PAGE_SIZE = 10;
@@ -32,14 +32,17 @@ export function useSosNotice(sosId: string) {
   const { uid, offlineCache } = useSession();
   const query = useLiveQuery(createSosNoticeQuery(sosId, uid));
   if (query.data !== undefined) return query;
-  return { ...query, data: findCachedSosNotice(offlineCache, sosId) };
+  return { ...query, data: readCachedSosNotices(offlineCache).find(({ sos }) => sos.id === sosId) };
 }
 
 /** The requests that the member received and that are still open at `now`. */
 export function useNearbySos(now: Date, pageSize = NEARBY_PAGE_SIZE) {
-  const { uid } = useSession();
+  const { uid, offlineCache } = useSession();
   const query = usePagedQuery((maxCount) => createOpenSosNoticesQuery(uid, maxCount), pageSize);
-  return { ...query, data: query.data?.filter((notice) => isSosNoticeOpen(notice, now)) };
+  const notices = query.data ?? readCachedSosNotices(offlineCache);
+  const openNotices = notices.filter((notice) => isSosNoticeOpen(notice, now));
+  if (!query.data && openNotices.length === 0) return query;
+  return { ...query, data: openNotices, status: "ready" as const };
 }
 
 export function useSosReplies(sosId: string) {

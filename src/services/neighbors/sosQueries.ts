@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit";
 import { collection, orderBy, query, where } from "firebase/firestore";
 
 import { threadSchema } from "@domain/chat/thread";
@@ -53,9 +54,10 @@ export function createOpenSosNoticesQuery(uid: string, maxCount: number) {
   });
 }
 
-export function findCachedSosNotice(offlineCache: OfflineCache, sosId: string) {
+/** The notices in the cached pages of every size. */
+export function readCachedSosNotices(offlineCache: OfflineCache) {
   const notices = offlineCache.readAll(OPEN_NOTICES_KEY, sosNoticeSchema.array()).flat();
-  return notices.find(({ sos }) => sos.id === sosId);
+  return uniqBy(notices, ({ id }) => id);
 }
 
 /** Ordering by the last message also omits the threads that have none. */
