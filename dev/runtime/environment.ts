@@ -52,6 +52,8 @@ export const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: "1",
   EXPO_OFFLINE: "1",
   NO_UPDATE_NOTIFIER: "1",
+  // The Firebase CLI asks npm for the latest version of firebase-functions.
+  npm_config_offline: "true",
 };
 
 /** The variables that point firebase-admin at the emulators on `ports`. */
