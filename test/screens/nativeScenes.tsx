@@ -16,8 +16,6 @@ import { createPlatformAdapters } from "@platform/index";
 import { createDevSettings, createEmulatorClient } from "../../dev/firebaseClient";
 import { getAdminEnvironment, TEST_ADDRESS } from "../../dev/runtime/environment";
 
-// Jest has no native networking, so Firestore uses its Node transport and the rest Node's fetch.
-jest.mock("firebase/firestore", () => jest.requireActual("../../node_modules/@firebase/firestore"));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
@@ -81,7 +79,7 @@ function layOutMaps() {
   }
 }
 
-/** Jest has no picker and no XMLHttpRequest, so both the picker and the upload are stubbed. */
+/** Jest has no picker and no real files, so both the picker and the upload are stubbed. */
 async function pickPhoto({ button, picture }) {
   const file = new File(Paths.cache, `${picture}.jpg`);
   file.create({ overwrite: true });
