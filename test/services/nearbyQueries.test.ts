@@ -105,6 +105,23 @@ describe("Browse", () => {
     );
   });
 
+  test.each([
+    { shownCount: 0, expectedCount: 10 },
+    { shownCount: 30, expectedCount: 30 },
+  ])(
+    "the first page has $expectedCount tools when $shownCount are shown",
+    async ({ shownCount, expectedCount }) => {
+      // The pile lies in a corner of the first box, where it spends the budget without being certain.
+      await writeTools([
+        ...range(10).map(() => buildTool(0.5)),
+        ...range(40).map(() => buildTool(1.3)),
+      ]);
+      const query = createBrowseQuery({ ...VIEWER, radiusKm: 5 }, () => shownCount);
+      const { tools } = await subscribe(query)();
+      expect(tools).toHaveLength(expectedCount);
+    },
+  );
+
   test("returns only the chosen category", async () => {
     await writeTools([
       buildTool(1, { id: "drill", category: "power" }),

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import type { NearbyTool } from "@domain/search/nearestFirst";
 
+import { useSession } from "@/context/SessionContext";
 import { useLiveQuery } from "@/context/useLiveQuery";
 import { filterBrowseTools } from "@/services/nearby/cachedTools";
 import type { BrowseRequest } from "@/services/nearby/finders";
@@ -25,12 +26,18 @@ function useAreaTools(
   createQuery: typeof createBrowseQuery,
 ): NearbyToolsResult {
   const navigation = useNavigation();
+  const { liveQueries } = useSession();
   const { blockedIds } = useCurrentMember().account;
   const offlineTools = useOfflineTools();
-  const { data: pages, ...result } = useLiveQuery(area && createQuery({ ...area, blockedIds }));
+  const { data: pages, ...result } = useLiveQuery(area && createAreaQuery({ ...area, blockedIds }));
   const [extendedPages, setExtendedPages] = useState<typeof pages>();
   const [previousTools, setPreviousTools] = useState<NearbyTool[]>([]);
   if (pages && pages.tools !== previousTools) setPreviousTools(pages.tools);
+
+  function createAreaQuery(request: BrowseRequest) {
+    const getShownCount = () => liveQueries.getState(createQuery(request)).data?.tools.length ?? 0;
+    return createQuery(request, getShownCount);
+  }
 
   /** The tools already on the phone that fit `area`, for as long as its query has no data. */
   function getFallbackTools(): NearbyTool[] | undefined {

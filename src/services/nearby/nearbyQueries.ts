@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import type { Firestore } from "firebase/firestore";
 import { z } from "zod";
 
@@ -94,7 +95,11 @@ function subscribeToNearest(
   return closeSubscription;
 }
 
-export function createBrowseQuery(request: BrowseRequest): DataQuery<NearbyPages> {
+/** A new subscription's first page is no shorter than the page that `getShownCount` reports. */
+export function createBrowseQuery(
+  request: BrowseRequest,
+  getShownCount = () => 0,
+): DataQuery<NearbyPages> {
   const { center, radiusKm, category, blockedIds } = request;
   return {
     key:
@@ -112,7 +117,7 @@ export function createBrowseQuery(request: BrowseRequest): DataQuery<NearbyPages
         observer,
         BROWSE_PAGE_SIZE,
         (createSource) => createBrowseFinder(createSource, request),
-        BROWSE_FIRST_PAGE_MIN_SIZE,
+        clamp(getShownCount(), BROWSE_FIRST_PAGE_MIN_SIZE, BROWSE_PAGE_SIZE),
       ),
   };
 }
