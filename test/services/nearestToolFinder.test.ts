@@ -16,6 +16,8 @@ const NAMES = ["Cordless Drill", "Corded Drill", "DeWalt Cordless Drill", "Orbit
 const OWNER_IDS = ["ana", "ben", "cal"];
 /** The 120 documents of Home's first view, less 56 for the session and 10 for thumbnails. */
 const FIRST_PAGE_MAX_DOCUMENTS = 54;
+/** The 150 documents of Search's first view, less 15 for thumbnails. */
+const SEARCH_MAX_DOCUMENTS = 135;
 
 const centerArbitrary = fc.constantFrom(
   CITY_CENTER,
@@ -138,6 +140,16 @@ test("the first page stays within its read budget, however many tools the member
       expect(database.usage.documentCount).toBeLessThanOrEqual(FIRST_PAGE_MAX_DOCUMENTS);
     }),
   );
+});
+
+test("a search from far outside a city stays within its read budget", async () => {
+  const database = createDatabase(CITY_CENTER, [{ deviationKm: 14, toolCount: 4000 }]);
+  for (const bearing of range(0, 360, 20)) {
+    database.resetUsage();
+    const center = getDestinationPoint(CITY_CENTER, 1000, bearing);
+    await searchTools(database, { text: "drill", center, blockedIds: [] });
+    expect(database.usage.documentCount).toBeLessThanOrEqual(SEARCH_MAX_DOCUMENTS);
+  }
 });
 
 test("a blocked owner's pile is passed in growing pages", async () => {

@@ -40,6 +40,8 @@ interface ReadLimits {
   totalCount: number;
   /** From one region. A region that holds more is crowded. */
   regionCount: number;
+  /** From one far region. It is small, since few of that region's tools are among the nearest. */
+  farRegionCount: number;
   /** From a crowded region. */
   pageCount: number;
   /** From the pile at `distanceKm`. */
@@ -52,6 +54,8 @@ export const REGION_MAX_COUNT = 120;
 export const FINDER_MAX_COUNT = 3000;
 /** A page of a crowded region, as a share of the number of tools to find. */
 const PAGE_SHARE = 1 / 3;
+const FAR_REGION_MIN_KM = 25;
+const FAR_REGION_MAX_COUNT = 10;
 
 /**
  * An incremental best-first search. It covers a growing box around the center with regions and
@@ -126,6 +130,7 @@ export class NearestToolFinder {
     return {
       totalCount: getLimit(Math.max(remainingCount, pageCount)),
       regionCount: getLimit(Math.max(remainingCount - reservedCount, pageCount)),
+      farRegionCount: getLimit(FAR_REGION_MAX_COUNT),
       pageCount: getLimit(pageCount),
       getPileCount: (distanceKm) =>
         getLimit(count - candidates.filter((tool) => tool.distanceKm <= distanceKm).length),
@@ -200,7 +205,8 @@ export class NearestToolFinder {
     let toolCount = 0;
     for (const unread of regions) {
       const { region, minDistanceKm, estimatedCount = 0 } = unread;
-      const isCrowded = estimatedCount > limits.regionCount;
+      const isFar = minDistanceKm > FAR_REGION_MIN_KM;
+      const isCrowded = estimatedCount > (isFar ? limits.farRegionCount : limits.regionCount);
       if (isCrowded && canSplitRegion(region)) {
         if (reads.length > 0) break;
         this.unreadRegions.delete(unread);
