@@ -40,6 +40,8 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Most tests wait on the emulators, so no core needs to stay free.
+  maxWorkers: "100%",
   testSequencer: "./test/support/screensFirstSequencer.js",
   projects: [
     ...["domain", "services", "rules", "functions", "scripts"].map(createNodeProject),
