@@ -21,7 +21,7 @@ export function InactiveScreen({ navigation }: ScreenProps<"Inactive">) {
 
   if (isDeleted) {
     return (
-      <Screen footer={footer}>
+      <Screen footer={footer} contentClassName="justify-center p-4">
         <EmptyState
           illustration="noTools"
           title="This account was deleted"

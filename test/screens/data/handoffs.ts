@@ -9,6 +9,16 @@ import {
   rewindServer,
 } from "./fixtures";
 
+async function createUnresolvedLoan(server, lender, borrower) {
+  const lastMonth = rewindServer(server, 20 * 24);
+  const tool = await createSampleTool(lastMonth, lender, "hedgeTrimmer");
+  const loan = await createLoan(lastMonth, { lender, borrower, tool, state: "approved" });
+  await recordSampleHandoff(lastMonth, loan, "pickup");
+  const reason = "Sam has not answered since the pickup.";
+  await server.runCommand(lender, "closeLoanUnresolved", { loanId: loan.id, reason });
+  return loan;
+}
+
 /** Loans for the scenes that change server data. Resolves like `arrangeEverydayData`. */
 export async function arrangeHandoffData(baseServer) {
   const server = rewindServer(baseServer, 0.5);
@@ -34,6 +44,7 @@ export async function arrangeHandoffData(baseServer) {
   const extended = await createLoan(server, { ...lending, state: "approved" });
   const { endDate } = getDateRange(server, 0, 5);
   await server.runCommand(neighbor, "requestExtension", { loanId: extended.id, endDate });
+  const unresolved = await createUnresolvedLoan(server, member, neighbor);
 
   return {
     member,
@@ -41,6 +52,7 @@ export async function arrangeHandoffData(baseServer) {
       declinedLoan: createLink("loan", declined.id),
       unconfirmedLoan: createLink("loan", unconfirmed.id),
       extendedLoan: createLink("loan", extended.id),
+      unresolvedLoan: createLink("loan", unresolved.id),
     },
   };
 }

@@ -13,16 +13,17 @@ async function arrangeNewcomer(server) {
   return { member: await createResident(server, "Theo Brandt") };
 }
 
-async function arrangeSuspendedMember(server) {
+async function arrangeInactiveMember(server, status) {
   const { member } = await arrangeNewcomer(server);
-  await server.db.doc(getMemberPath(member.uid)).update({ status: "suspended" });
+  await server.db.doc(getMemberPath(member.uid)).update({ status });
   return { member };
 }
 
 const ARRANGERS = {
   visitor: () => ({ member: null }),
   newcomer: arrangeNewcomer,
-  suspended: arrangeSuspendedMember,
+  suspended: (server) => arrangeInactiveMember(server, "suspended"),
+  deleted: (server) => arrangeInactiveMember(server, "deleted"),
   everyday: arrangeEverydayData,
   handoff: arrangeHandoffData,
   longest: arrangeLongestData,

@@ -74,6 +74,10 @@ export const SUSPENDED_SCENES = {
   inactive: { route: "Inactive", link: "/", expected: "Your account is suspended" },
 };
 
+export const DELETED_SCENES = {
+  inactive: { route: "Inactive", link: "/", expected: "This account was deleted" },
+};
+
 export const EMPTY_SCENES = {
   home: { route: "Home", link: "/", expected: "No tools nearby yet" },
   search: {

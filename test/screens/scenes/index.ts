@@ -1,4 +1,4 @@
-import { EMPTY_SCENES, SUSPENDED_SCENES, VISITOR_SCENES } from "./entry";
+import { DELETED_SCENES, EMPTY_SCENES, SUSPENDED_SCENES, VISITOR_SCENES } from "./entry";
 import { HANDOFF_SCENES, LOAN_SCENES } from "./loans";
 import { LONGEST_SCENES } from "./longest";
 import { NEIGHBOR_SCENES, SETTINGS_SCENES } from "./members";
@@ -38,6 +38,7 @@ export interface SceneGroup {
 export const SCENE_GROUPS: SceneGroup[] = [
   { name: "sign-in", viewer: "visitor", scenes: VISITOR_SCENES },
   { name: "suspended", viewer: "suspended", scenes: SUSPENDED_SCENES },
+  { name: "deleted", viewer: "deleted", scenes: DELETED_SCENES },
   {
     name: "empty",
     viewer: "newcomer",

@@ -73,6 +73,7 @@ export const HANDOFF_SCENES = {
     steps: ["Ask again"],
     expected: "Not available for these dates",
   },
+  unresolved: { route: "RequestDetail", link: "unresolvedLoan", expected: "Unresolved" },
   extensionRequest: { route: "RequestDetail", link: "extendedLoan", expected: "Approve" },
   replacedPhotos: {
     route: "RequestDetail",

@@ -81,5 +81,11 @@ export const OFFLINE_SCENES = {
     steps: ["1 item couldn't be sent", "Discard"],
     expected: "Nothing left to send",
   },
+  unsentRequest: {
+    route: "Requests",
+    link: "returnedLoan",
+    steps: ["Borrow again", "Send request"],
+    expected: "Request for Carpet Cleaner",
+  },
   startup: { arrange: restartWithoutCache, link: "/", expected: "You're offline" },
 };
