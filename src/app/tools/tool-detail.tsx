@@ -1,7 +1,9 @@
 import { useLayoutEffect } from "react";
 import { View } from "react-native";
 
+import { formatDistance, getDistanceKm } from "@domain/common/geo";
 import { describeNextFreeDay } from "@domain/tools/availabilityLabels";
+import { getPickupPoint } from "@domain/tools/tool";
 
 import { PhotoPager } from "@/components/photos/PhotoPager";
 import { BorrowingUnlockedCard } from "@/components/tools/BorrowingUnlockedCard";
@@ -10,9 +12,11 @@ import { ToolStatusPill } from "@/components/tools/ToolStatusPill";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useOrigin } from "@/hooks/discovery/useOrigin";
 import { useTool } from "@/hooks/tools/useTools";
 import { useCurrentMember } from "@/hooks/useCurrentMember";
 import { useNow } from "@/hooks/useNow";
+import { usePreferences } from "@/hooks/usePreferences";
 
 import { SaveToolButton } from "../discovery/SaveToolButton";
 import type { ScreenProps } from "../navigation/stack";
@@ -31,6 +35,8 @@ export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail"
   const { toolId, isNewlyUnlocked = false } = route.params;
   const toolQuery = useTool(toolId);
   const { member } = useCurrentMember();
+  const { origin } = useOrigin();
+  const { distanceUnit } = usePreferences().preferences;
   const now = useNow();
 
   const tool = toolQuery.data;
@@ -43,6 +49,9 @@ export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail"
   }, [navigation, tool, isOwner]);
 
   if (!tool) return <ToolFallback query={toolQuery} />;
+
+  const distanceKm = getDistanceKm(origin.point, getPickupPoint(tool));
+  const distanceLabel = formatDistance(distanceKm, distanceUnit);
   return (
     <Screen
       // Resets the scroll position for another tool, and for the card at the top.
@@ -79,8 +88,8 @@ export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail"
         {!isOwner && <OpenLoanLinks toolId={tool.id} />}
         {!isOwner && tool.status === "onLoan" && <ReturnAlertHint toolId={tool.id} />}
         <OwnerRow tool={tool} canMessage={!isOwner} />
-        <ToolFacts tool={tool} />
-        <PickupSection tool={tool} />
+        <ToolFacts tool={tool} distanceLabel={distanceLabel} />
+        <PickupSection tool={tool} distanceLabel={distanceLabel} />
         <AvailabilitySection tool={tool} now={now} />
         {!isOwner && (
           <Button

@@ -8,13 +8,14 @@ import { Section } from "../ui/Section";
 import { StatRow } from "../ui/StatRow";
 import { Text } from "../ui/Text";
 
-export function ToolFacts({ tool }: { tool: Tool }) {
+export function ToolFacts({ tool, distanceLabel }: { tool: Tool; distanceLabel: string }) {
   return (
     <>
       <StatRow
         stats={[
           { value: CATEGORY_LABELS[tool.category], label: "Category" },
           { value: CONDITION_LABELS[tool.condition], label: "Condition" },
+          { value: distanceLabel, label: "Distance" },
         ]}
       />
       {tool.description !== "" && (
