@@ -136,7 +136,7 @@ export function RequestForm({ tool, isListed, initialValues, replacedItemId }: R
       />
       <Text variant="caption" color="muted" className="-mt-2">
         Keep it for up to {LIMITS.loanMaxDays} days.
-        {unavailableRanges.length > 0 && " Crossed-out days are booked."}
+        {unavailableRanges.length > 0 && " Crossed-out days are taken."}
       </Text>
       <FormField
         control={form.control}

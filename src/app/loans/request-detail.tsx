@@ -1,10 +1,10 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { formatDateRange, formatLocalDate } from "@domain/common/dates";
 import { createLink } from "@domain/common/links";
 import { getUnconfirmedRecord } from "@domain/loans/handoff";
-import { OPEN_LOAN_STATES, type Loan } from "@domain/loans/loan";
+import { OPEN_LOAN_STATES, type Loan, type LoanState } from "@domain/loans/loan";
 import { describeNextStep, getLoanStatus } from "@domain/loans/status";
 
 import { ConditionRecord } from "@/components/loans/ConditionRecord";
@@ -33,6 +33,8 @@ import { ProposalButtons } from "./ProposalButtons";
 import { UnsentHandoffCard } from "./UnsentHandoffCard";
 import { useLoanButtons } from "./useLoanButtons";
 
+const PICKED_UP_STATES: LoanState[] = ["active", "returned", "closed"];
+
 function LoanDetail({ loan }: { loan: Loan }) {
   const navigation = useAppNavigation();
   const viewer = useLoanViewer(loan);
@@ -42,11 +44,15 @@ function LoanDetail({ loan }: { loan: Loan }) {
   const footerButtons = useLoanButtons(actionProps);
 
   const { uid, now, role, otherParty, hasWaitingHandoff } = viewer;
+  const title = PICKED_UP_STATES.includes(loan.state) ? "Loan" : "Request";
   const nextStep = describeNextStep(loan, uid, now);
   const isAwaitingConfirmation = getUnconfirmedRecord(loan) !== null;
   // Each of these reorders the content. A new key resets the scroll offset, to show the next step.
   const layoutKey = [loan.state, isAwaitingConfirmation, hasWaitingHandoff].join();
 
+  useLayoutEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
   useMarkLinkedNoticesRead(createLink("loan", loan.id));
   // Screen readers need an announcement of each new step, since iOS has no live regions.
   useEffect(() => {

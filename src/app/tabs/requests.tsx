@@ -94,7 +94,10 @@ export function RequestsScreen({ navigation, route }: BottomTabScreenProps<TabRo
 
   return (
     <View className="flex-1 bg-background">
-      <View className="px-4 pb-1 pt-2">
+      <View className="gap-2 px-4 py-1">
+        <Text role="heading" variant="title" className="py-1.5">
+          Requests
+        </Text>
         <SegmentedControl<typeof direction>
           options={[
             { value: "incoming", label: "Incoming", badgeCount: incomingCount },

@@ -30,6 +30,14 @@ test("confirming a handoff brings its result into view", async ({ server, openAp
   await expect(getText(page, "Pickup complete")).toBeInViewport();
 });
 
+test("the header says Loan once the tool is picked up", async ({ server, openApp }) => {
+  const loan = await createLoan(server, { state: "active" });
+
+  const page = await openLoan(openApp, loan, loan.borrower);
+
+  await expect(page.getByRole("heading", { name: "Loan", exact: true })).toBeVisible();
+});
+
 test("an open handoff form says when it would replace the other party's photos", async ({
   server,
   openApp,
