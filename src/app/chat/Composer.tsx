@@ -30,7 +30,7 @@ export function Composer({ conversationRef, ref }: ComposerProps) {
         <TextInput
           multiline
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder="Message…"
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}

@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         >
           {name}
         </Text>
-        <Badge count={badgeCount} className="absolute left-1/2 top-1 ml-1" />
+        <Badge count={badgeCount} className="absolute left-1/2 top-0.5 ml-1" />
       </Touchable>
     );
   }

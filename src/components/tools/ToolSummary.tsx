@@ -7,6 +7,8 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 const ROW_CLASSES = "flex-row items-center gap-3";
+/** Scales like a heading, so that a long word still fits beside the photo. */
+const NAME_MAX_FONT_SCALE = 1.75;
 
 interface ToolSummaryProps extends PropsWithChildren {
   name: string;
@@ -20,7 +22,7 @@ export function ToolSummary({ name, photoUrl, onPress, children }: ToolSummaryPr
     <>
       <Photo url={photoUrl} className="size-20 self-start rounded-xl" />
       <View className="flex-1 gap-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
           {name}
         </Text>
         {children}

@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { Text } from "./Text";
 
 const MAX_SHOWN_COUNT = 9;
+/** At the largest font scale, this line height fills the circle and keeps it round. */
+const COUNT_STYLE = { lineHeight: 16 };
 
 export function formatBadgeCount(count: number): string {
   return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
@@ -12,8 +14,15 @@ export function formatBadgeCount(count: number): string {
 export function Badge({ count, className = "" }: { count: number; className?: string }) {
   if (count === 0) return null;
   return (
-    <View className={`min-w-[18px] items-center rounded-full bg-danger px-1 ${className}`}>
-      <Text variant="captionStrong" color="on-danger" maxFontSizeMultiplier={1.3}>
+    <View
+      className={`min-h-5 min-w-5 items-center justify-center rounded-full bg-danger px-1 ${className}`}
+    >
+      <Text
+        variant="captionStrong"
+        color="on-danger"
+        maxFontSizeMultiplier={1.3}
+        style={COUNT_STYLE}
+      >
         {formatBadgeCount(count)}
       </Text>
     </View>

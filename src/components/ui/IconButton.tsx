@@ -31,7 +31,7 @@ export function IconButton({
       className={`items-center justify-center rounded-full ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       <Icon name={icon} size={24} color={color} />
-      <Badge count={unreadCount} className="absolute right-0.5 top-0.5" />
+      <Badge count={unreadCount} className="absolute right-0 top-0" />
     </Touchable>
   );
 }
