@@ -132,6 +132,7 @@ test("extra 6: a member who saves a tool hears when it is back", async ({ server
   const loan = await createLoan(server, { state: "active" });
   const page = await openApp(await createMember(server));
   await getToolButton(page, "Cordless Drill, On loan").click();
+  await expect(getText(page, "Tap the bookmark above to hear when it's back.")).toBeVisible();
   await getButton(page, "Save for later").click();
   await expect(getButton(page, "Remove from saved")).toBeVisible();
   await getButton(page, "Back").click();
