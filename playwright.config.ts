@@ -17,8 +17,8 @@ export default defineConfig({
   globalTeardown: "./test/support/checkBrowserIndexes.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // The Firestore emulator can miss a write that commits while a listener opens. A test that passes
-  // on a retry is still listed as flaky.
+  // The Firestore emulator can misorder a write that commits while a listener opens. A test that
+  // passes on a retry is still listed as flaky.
   retries: 2,
   workers: clamp(availableParallelism() - 1, 2, 4),
   reporter: "list",
