@@ -6,7 +6,8 @@ import { useOpenLoansForTool } from "@/hooks/loans/useLoans";
 export function ReturnAlertHint({ toolId }: { toolId: string }) {
   const { data: loans } = useOpenLoansForTool(toolId);
   const { data: savedTool } = useSavedTool(toolId);
-  if (!loans || loans.some(({ state }) => state === "active")) return null;
+  if (loans === undefined || savedTool === undefined) return null;
+  if (loans.some(({ state }) => state === "active")) return null;
   // A bookmark gives one notice. The saved list offers to renew it.
   if (savedTool && !savedTool.isWaiting) return null;
 
