@@ -1,8 +1,12 @@
 import { range } from "es-toolkit";
 
 import { allowConsoleError, expect, getButton, getField, getText, test } from "../support/browser";
-import { createToolsAround, getToolButton, scrollUntilVisible } from "../support/discovery";
-import { completeHandoff, createLoan } from "../support/loans";
+import {
+  createToolsAround,
+  getToolButton,
+  openSearch,
+  scrollUntilVisible,
+} from "../support/discovery";
 import { createMember } from "../support/members";
 import { reserveNeighborhood } from "../support/neighborhoods";
 import { createTool } from "../support/tools";
@@ -13,13 +17,6 @@ async function createToolInAnotherZip(server, name) {
   const neighborhood = await reserveNeighborhood(server.db);
   await createTool(server, await createMember({ ...server, neighborhood }), { name });
   return neighborhood.zip;
-}
-
-async function openSearch(server, openApp, text) {
-  const page = await openApp(await createMember(server));
-  await getButton(page, "Search tools").click();
-  await getField(page, "Search tools").fill(text);
-  return page;
 }
 
 test("check 7: a search from another zip code shows the tool's zip code and pin", async ({
@@ -126,46 +123,4 @@ test("fifty mini-maps take no gestures, and each recycled row shows its own pin"
 
   await page.getByLabel("Pickup map for Adze 1", { exact: true }).click({ force: true });
   await expect(getButton(page, "List a tool to unlock")).toBeVisible();
-});
-
-test("extra 6: a member who saves a tool hears when it is back", async ({ server, openApp }) => {
-  const loan = await createLoan(server, { state: "active" });
-  const page = await openApp(await createMember(server));
-  await getToolButton(page, "Cordless Drill, On loan").click();
-  await expect(getText(page, "Tap the bookmark above to hear when it's back.")).toBeVisible();
-  await getButton(page, "Save for later").click();
-  await expect(getButton(page, "Remove from saved")).toBeVisible();
-  await getButton(page, "Back").click();
-
-  await completeHandoff(server, loan, "return");
-
-  await expect(getToolButton(page, "Cordless Drill, Available")).toBeVisible();
-  await page.goto("/notifications");
-  await expect(getText(page, "Cordless Drill is back")).toHaveCount(1);
-});
-
-test("extra 6: a member who saves a search hears of a new match", async ({ server, openApp }) => {
-  const page = await openSearch(server, openApp, "log splitter");
-  await getButton(page, "Tell me when one is listed").click();
-  await expect(getText(page, "Search saved")).toBeVisible();
-
-  await createToolsAround(server, [{ name: "Wood Splitter", distanceKm: 2 }]);
-
-  await page.goto("/notifications");
-  await expect(getText(page, "New match for “log splitter”")).toHaveCount(1);
-});
-
-test("extra 6: saved tools and searches are removed in the Garage", async ({ server, openApp }) => {
-  const { tools } = await createToolsAround(server, [{ name: "Tiller", distanceKm: 1 }]);
-  const member = await createMember(server);
-  await server.runCommand(member, "addSavedTool", { toolId: tools[0].id });
-  await server.runCommand(member, "addSavedSearch", { text: "scaffold" });
-  const page = await openApp(member, { path: "/garage" });
-  await page.getByRole("tab", { name: "Saved" }).click();
-
-  await getButton(page, "Remove saved search scaffold").click();
-  await getButton(page, "Remove Tiller from saved").click();
-
-  await expect(getText(page, "No saved tools yet")).toBeVisible();
-  await expect(getText(page, "“scaffold”")).toBeHidden();
 });

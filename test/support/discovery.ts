@@ -1,6 +1,6 @@
 import { getDestinationPoint } from "@domain/common/geo";
 
-import { expect } from "./browser";
+import { expect, getButton, getField } from "./browser";
 import { createMember } from "./members";
 import { uploadPhoto } from "./photos";
 import { createTool } from "./tools";
@@ -15,6 +15,13 @@ export async function createToolsAround(server, placements) {
     tools.push(await createTool(server, owner, { pickup, photoUrls, ...fields }));
   }
   return { owner, tools };
+}
+
+export async function openSearch(server, openApp, text) {
+  const page = await openApp(await createMember(server));
+  await getButton(page, "Search tools").click();
+  await getField(page, "Search tools").fill(text);
+  return page;
 }
 
 /** A card, row or pin whose accessible name starts with `namePrefix`. */
