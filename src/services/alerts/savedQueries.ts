@@ -1,17 +1,43 @@
-import { collection, deleteDoc, doc, orderBy, query, type Firestore } from "firebase/firestore";
+import {
+  collection,
+  deleteDoc,
+  doc,
+  documentId,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+} from "firebase/firestore";
 
 import {
   getSavedSearchesPath,
   getSavedToolsPath,
   savedSearchSchema,
   savedToolSchema,
+  type SavedTool,
 } from "@domain/alerts/saved";
 import { LIMITS } from "@domain/limits";
 
-import { createCollectionQuery, createDocumentQuery } from "../core/dataQuery";
+import { createCollectionQuery, createDocumentQuery, type DataQuery } from "../core/dataQuery";
 
-export function createSavedToolQuery(uid: string, toolId: string) {
-  return createDocumentQuery(`${getSavedToolsPath(uid)}/${toolId}`, savedToolSchema);
+/** Listens through a query: on the emulator, a document listener can miss the document's creation. */
+export function createSavedToolQuery(uid: string, toolId: string): DataQuery<SavedTool | null> {
+  const path = getSavedToolsPath(uid);
+  const documentQuery = createDocumentQuery(`${path}/${toolId}`, savedToolSchema);
+  const collectionQuery = createCollectionQuery({
+    key: documentQuery.key,
+    schema: savedToolSchema,
+    maxCount: 1,
+    buildQuery: (db) => query(collection(db, path), where(documentId(), "==", toolId)),
+  });
+  return {
+    ...documentQuery,
+    subscribe: (db, { onData, onError }) =>
+      collectionQuery.subscribe(db, {
+        onData: ([savedTool = null], isFromServer) => onData(savedTool, isFromServer),
+        onError,
+      }),
+  };
 }
 
 export function createSavedToolsQuery(uid: string, maxCount: number) {
